@@ -1,0 +1,35 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from './Text';
+
+interface SectionLabelProps {
+  title: string;
+  /** Secondary text at the end of the line, such as a count. */
+  detail?: string;
+}
+
+export function SectionLabel({ title, detail }: SectionLabelProps): ReactNode {
+  return (
+    <View className="flex-row items-center gap-2">
+      <View className="h-3.5 w-[3px] rounded-full bg-accent" />
+      <Text variant="section" role="heading" className="flex-1">
+        {title}
+      </Text>
+      {detail !== undefined && (
+        <Text variant="caption" tone="secondary">
+          {detail}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function Section({ children, ...labelProps }: PropsWithChildren<SectionLabelProps>): ReactNode {
+  return (
+    <View className="gap-2.5 pt-1">
+      <SectionLabel {...labelProps} />
+      {children}
+    </View>
+  );
+}

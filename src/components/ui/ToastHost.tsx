@@ -1,0 +1,44 @@
+import { mapValues } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { RADII } from '@/constants/tokens';
+import type { ToastType } from '@/hooks/showToast';
+
+import { Glass } from './Glass';
+import { Icon, type IconName } from './Icon';
+import { useBottomMargin } from './Screen';
+import { Text, type Tone } from './Text';
+
+/** Keeps a toast above a footer button or a floating bar. */
+const BOTTOM_CLEARANCE = 72;
+
+const ICONS: Record<ToastType, { name: IconName; tone: Tone }> = {
+  success: { name: 'checkmark-circle', tone: 'live' },
+  info: { name: 'information-circle', tone: 'accent' },
+  error: { name: 'warning', tone: 'caution' },
+};
+
+const TOAST_CONFIG: ToastConfig = mapValues(
+  ICONS,
+  (icon) =>
+    function renderToast({ text1 }: ToastConfigParams<unknown>): ReactNode {
+      return (
+        <View className="w-full max-w-column px-5">
+          <Glass borderRadius={RADII.input} className="flex-row items-center gap-3 px-4 py-3.5">
+            <Icon {...icon} />
+            <Text variant="caption" className="flex-1">
+              {text1}
+            </Text>
+          </Glass>
+        </View>
+      );
+    },
+);
+
+export function ToastHost(): ReactNode {
+  return (
+    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={useBottomMargin() + BOTTOM_CLEARANCE} />
+  );
+}
