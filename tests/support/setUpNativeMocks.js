@@ -1,0 +1,35 @@
+const { notifyManager, timeoutManager } = require('@tanstack/react-query');
+const { act, configure } = require('@testing-library/react-native');
+
+require('react-native-reanimated').setUpTests();
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// Queries settle outside the test's own `act` calls.
+notifyManager.setNotifyFunction((notify) => act(notify));
+// A query's garbage collection timer must not keep the Jest worker alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timeoutId) => clearTimeout(timeoutId),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (intervalId) => clearInterval(intervalId),
+});
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-maps', () => require('./mapsMock'));
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  useFonts: () => [true, null],
+  isLoaded: () => true,
+}));
+
+// Jest has no layout engine, so FlashList is given a phone-sized viewport and a fixed row height.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 40 }),
+}));
