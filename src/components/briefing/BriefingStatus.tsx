@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { Glass } from '@/components/ui/Glass';
+import type { IconName } from '@/components/ui/Icon';
+import { RADII } from '@/constants/tokens';
+import { useServices } from '@/contexts/services';
+import { type BriefingWarning, getBriefingWarning } from '@/domain/briefing/briefingWarning';
+import type { FetchState, LocationId } from '@/domain/location/location';
+import { useRefreshProgress } from '@/hooks/refresh/useRefreshProgress';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useNow } from '@/hooks/useNow';
+
+import { RefreshProgressRow } from './RefreshProgressRow';
+
+const WARNING_APPEARANCES: Record<BriefingWarning['kind'], { icon: IconName; actionLabel?: string }> = {
+  notConfigured: { icon: 'construct' },
+  offline: { icon: 'cloud-offline' },
+  failed: { icon: 'warning', actionLabel: 'Retry' },
+  notLoaded: { icon: 'cloud-download', actionLabel: 'Load' },
+  stale: { icon: 'time', actionLabel: 'Refresh' },
+};
+
+interface BriefingStatusProps {
+  locations: readonly (LocationId & FetchState)[];
+  onRetry(): void;
+  /** A short message on an opaque surface, for use over a map. */
+  isSlim?: boolean;
+}
+
+/** The progress of a refresh, or why the NOTAMs can be incomplete. Renders nothing when all is current. */
+export function BriefingStatus({ locations, onRetry, isSlim }: BriefingStatusProps): ReactNode {
+  const progress = useRefreshProgress(locations);
+  const warning = getBriefingWarning(locations, {
+    isSourceConfigured: useServices().notamSource.isConfigured,
+    isOnline: useIsOnline(),
+    now: useNow(),
+  });
+
+  function renderWarning({ kind, message, shortMessage }: BriefingWarning): ReactNode {
+    const { icon, actionLabel } = WARNING_APPEARANCES[kind];
+    const action = actionLabel ? { label: actionLabel, onPress: onRetry } : undefined;
+    return <Banner icon={icon} message={isSlim ? shortMessage : message} action={action} />;
+  }
+
+  const content = progress ? <RefreshProgressRow {...progress} /> : warning && renderWarning(warning);
+  return content && isSlim ? <Glass borderRadius={RADII.control}>{content}</Glass> : content;
+}

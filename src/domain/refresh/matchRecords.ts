@@ -1,0 +1,49 @@
+import { getNotamKey } from '@/domain/notam/notamKey';
+import type { NotamRecord } from '@/domain/notam/notamRecord';
+
+interface SerializedRecord {
+  key: string;
+  recordJson: string;
+}
+
+export interface ChangedRecord {
+  key: string;
+  record: NotamRecord;
+}
+
+export interface RecordMatch<Stored> {
+  /** The stored rows that the response repeats exactly. They need no decoding. */
+  unchangedRows: Stored[];
+  changedRecords: ChangedRecord[];
+}
+
+/** Different records with one key are all kept, under `key`, `key#2` and so on. */
+function findUnusedKey(key: string, usedKeys: ReadonlySet<string>): string {
+  let candidateKey = key;
+  for (let suffix = 2; usedKeys.has(candidateKey); suffix++) candidateKey = `${key}#${suffix}`;
+  return candidateKey;
+}
+
+/** Compares the `records` of a response with the stored rows of `location`. Identical records count once. */
+export function matchRecords<Stored extends SerializedRecord>(
+  records: readonly NotamRecord[],
+  storedRows: readonly Stored[],
+  location: string,
+): RecordMatch<Stored> {
+  const recordsByJson = new Map(records.map((record) => [JSON.stringify(record), record]));
+  const unchangedRows = storedRows.filter(({ recordJson }) => {
+    const record = recordsByJson.get(recordJson);
+    // A record decodes differently once its cancellation date has passed.
+    return record !== undefined && record.cancellationDate === undefined;
+  });
+  unchangedRows.forEach(({ recordJson }) => recordsByJson.delete(recordJson));
+
+  const usedKeys = new Set(unchangedRows.map(({ key }) => key));
+  const changedRecords: ChangedRecord[] = [];
+  recordsByJson.forEach((record) => {
+    const key = findUnusedKey(getNotamKey(record, location), usedKeys);
+    usedKeys.add(key);
+    changedRecords.push({ key, record });
+  });
+  return { unchangedRows, changedRecords };
+}
