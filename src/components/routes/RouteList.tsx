@@ -1,0 +1,103 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
+import { RefreshControl } from 'react-native-gesture-handler';
+
+import { SourceNote } from '@/components/briefing/SourceNote';
+import { playHaptic } from '@/components/ui/haptics';
+import { useListPadding } from '@/components/ui/Screen';
+import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
+import { useTheme } from '@/contexts/theme';
+import type { RouteSummary } from '@/domain/briefing/routeSummary';
+import { useRefresh } from '@/hooks/refresh/useRefresh';
+import { useDeleteRoute } from '@/hooks/routes/useDeleteRoute';
+import { useRouteOrder } from '@/hooks/routes/useRouteOrder';
+
+import { RouteCard } from './RouteCard';
+import { RouteOptionsSheet } from './RouteOptionsSheet';
+
+/** Exceeds the distance at which scrolling, pulling and swiping begin, so the drag gesture yields to them. */
+const DRAG_ACTIVATION_DISTANCE = 20;
+
+export function RouteList({ summaries }: { summaries: RouteSummary[] }): ReactNode {
+  const { colors } = useTheme();
+  const listPadding = useListPadding();
+  const { refreshRoutes } = useRefresh();
+  const deleteRoute = useDeleteRoute();
+  const { orderedSummaries, moveRoute } = useRouteOrder(summaries);
+  const [isDragging, setIsDragging] = useState(false);
+  // The route stays selected after the menu closes, because iOS runs the action once the sheet is dismissed.
+  const [menu, setMenu] = useState({ routeId: '', isVisible: false });
+  const menuIndex = orderedSummaries.findIndex(({ route }) => route.id === menu.routeId);
+  const menuRoute = orderedSummaries[menuIndex]?.route;
+
+  function finishMove(fromIndex: number, toIndex: number): void {
+    setIsDragging(false);
+    if (fromIndex === toIndex) return;
+    playHaptic('impact');
+    moveRoute(fromIndex, toIndex);
+  }
+
+  function renderRoute({ item: summary, drag, isActive }: RenderItemParams<RouteSummary>): ReactNode {
+    const { route } = summary;
+    return (
+      <View className="pb-3">
+        <SwipeToDelete
+          label="Delete"
+          accessibilityLabel={`Delete ${route.name}`}
+          onDelete={() => void deleteRoute(route)}
+        >
+          <RouteCard
+            summary={summary}
+            isDragged={isActive}
+            onDragStart={drag}
+            onOpenMenu={() => setMenu({ routeId: route.id, isVisible: true })}
+          />
+        </SwipeToDelete>
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <DraggableFlatList
+        testID="route-list"
+        data={orderedSummaries}
+        keyExtractor={({ route }) => route.id}
+        renderItem={renderRoute}
+        activationDistance={DRAG_ACTIVATION_DISTANCE}
+        onDragBegin={() => {
+          playHaptic('selection');
+          setIsDragging(true);
+        }}
+        onDragEnd={({ from, to }) => finishMove(from, to)}
+        containerStyle={{ flex: 1 }}
+        style={{ height: '100%' }}
+        contentContainerStyle={listPadding}
+        ListFooterComponent={SourceNote}
+        refreshControl={
+          // The progress row above the list shows the refresh, which can take a minute.
+          <RefreshControl
+            refreshing={false}
+            enabled={!isDragging}
+            onRefresh={() => void refreshRoutes()}
+            tintColor={colors.accent}
+            colors={[colors.accent]}
+            progressBackgroundColor={colors.solid}
+          />
+        }
+      />
+      {menuRoute && (
+        <RouteOptionsSheet
+          route={menuRoute}
+          isVisible={menu.isVisible}
+          onClose={() => setMenu({ ...menu, isVisible: false })}
+          onMoveUp={menuIndex > 0 ? () => finishMove(menuIndex, menuIndex - 1) : undefined}
+          onMoveDown={
+            menuIndex < summaries.length - 1 ? () => finishMove(menuIndex, menuIndex + 1) : undefined
+          }
+        />
+      )}
+    </>
+  );
+}

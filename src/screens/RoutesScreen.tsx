@@ -1,0 +1,71 @@
+import { uniqBy } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { BriefingStatus } from '@/components/briefing/BriefingStatus';
+import { QuickLookup } from '@/components/locations/QuickLookup';
+import { RouteList } from '@/components/routes/RouteList';
+import { ScreenShortcuts } from '@/components/routes/ScreenShortcuts';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { QueryState } from '@/components/ui/QueryState';
+import { Screen, ScrollContent } from '@/components/ui/Screen';
+import { formatUtcDate, formatUtcTime, formatUtcWeekday } from '@/domain/time/formatTime';
+import { useRouteSummaries } from '@/hooks/briefing/useRouteSummaries';
+import { useRefresh } from '@/hooks/refresh/useRefresh';
+import { useNow } from '@/hooks/useNow';
+import type { ScreenProps } from '@/navigation/screenParams';
+
+export function RoutesScreen({ navigation }: ScreenProps<'Routes'>): ReactNode {
+  const now = useNow();
+  const summariesQuery = useRouteSummaries();
+  const { refreshRoutes } = useRefresh();
+  const routeLocations = summariesQuery.data?.flatMap((summary) => summary.locations) ?? [];
+  const locations = uniqBy(routeLocations, ({ code }) => code);
+
+  function openNewRoute(): void {
+    navigation.navigate('RouteForm');
+  }
+
+  return (
+    <Screen
+      title="Routes"
+      subtitle={`${formatUtcWeekday(now)} ${formatUtcDate(now, now)} · ${formatUtcTime(now)}`}
+      leading="none"
+      actions={
+        <>
+          <IconButton
+            icon="settings-outline"
+            accessibilityLabel="Settings"
+            onPress={() => navigation.navigate('Settings')}
+          />
+          <IconButton icon="add" variant="primary" accessibilityLabel="New route" onPress={openNewRoute} />
+        </>
+      }
+    >
+      <View className="gap-2 px-5 pb-3">
+        <ScreenShortcuts />
+        <QuickLookup />
+        {locations.length > 0 && (
+          <BriefingStatus locations={locations} onRetry={() => void refreshRoutes()} />
+        )}
+      </View>
+      <QueryState query={summariesQuery} subject="your routes">
+        {(summaries) =>
+          summaries.length > 0 ? (
+            <RouteList summaries={summaries} />
+          ) : (
+            <ScrollContent>
+              <EmptyState
+                icon="airplane"
+                title="No routes yet"
+                message="Add a flight, an airport or an area. Its NOTAMs stay on your phone for when you have no signal."
+                action={{ label: 'New route', icon: 'add', onPress: openNewRoute }}
+              />
+            </ScrollContent>
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}
