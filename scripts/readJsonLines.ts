@@ -1,0 +1,9 @@
+import { readFileSync } from 'node:fs';
+import { gunzipSync } from 'node:zlib';
+
+/** The non-empty lines of the file at `path`, which is gunzipped when its name ends in `.gz`. */
+export function readJsonLines(path: string): string[] {
+  const bytes = readFileSync(path);
+  const content = (path.endsWith('.gz') ? gunzipSync(bytes) : bytes).toString();
+  return content.split('\n').filter((line) => line.trim() !== '');
+}

@@ -1,0 +1,116 @@
+import type { CircleArea, TextGeometry } from '@/domain/area/area';
+import { hasFirWideWording } from '@/domain/area/firWideWording';
+import { parseTextGeometry } from '@/domain/area/parseTextGeometry';
+import type { Position } from '@/domain/geo/sphere';
+import { findScheduleText } from '@/domain/schedule/findScheduleText';
+import { parseSchedule } from '@/domain/schedule/parseSchedule';
+import type { Timestamp } from '@/domain/time/time';
+
+import { getDuplicateKey } from './duplicateKey';
+import { readLimits } from './limits';
+import { readMessage } from './message';
+import { normalizeBody } from './normalizeBody';
+import type { Notam, Withdrawal } from './notam';
+import { getNotamKey } from './notamKey';
+import type { NotamRecord } from './notamRecord';
+import { type QLine, readQLine } from './qLine';
+import { interpretNotam } from './summary/interpretNotam';
+import { isUsNotice } from './usNotice';
+import { parseNotamTime, readValidityTimes } from './validityTimes';
+
+/** Increment when the output of `decodeNotam` changes, so that stored records are decoded again. */
+export const DECODER_VERSION = 1;
+
+const MISSING_NOTAM_ID = 'No number';
+
+export interface DecodeOptions {
+  /** The `Airport.icao` or `Fir.id` that was requested. */
+  location: string;
+  fetchedAt: Timestamp;
+  /** Gives sunrise and sunset for a notice without a position of its own. */
+  airportPosition: Position | null;
+}
+
+/** The circle of a US notice is centred on its airport, so it cannot confirm or contradict an area. */
+function getReferenceCircle(record: NotamRecord, { center, radiusNm }: QLine): CircleArea | null {
+  return center && radiusNm && !isUsNotice(record) ? { type: 'circle', center, radiusNm } : null;
+}
+
+function getFirstPosition({ areas: [area], textPositions }: TextGeometry): Position | undefined {
+  if (!area) return textPositions[0];
+  return area.type === 'circle' ? area.center : area.points[0];
+}
+
+function readWithdrawal(record: NotamRecord, fetchedAt: Timestamp): Withdrawal | null {
+  const withdrawnAt = parseNotamTime(record.cancellationDate);
+  return withdrawnAt !== null && withdrawnAt <= fetchedAt
+    ? { reason: 'cancelled', withdrawnAt, byNotamId: null }
+    : null;
+}
+
+/** Decodes any record without throwing: whatever is unreadable becomes null, and the text is kept. */
+export function decodeNotam(
+  record: NotamRecord,
+  { location, fetchedAt, airportPosition }: DecodeOptions,
+): Notam {
+  const message = readMessage(record);
+  const { text, messageType, referencedNotamId, notamId = MISSING_NOTAM_ID } = message;
+  const qLine = readQLine(message.items.Q, record);
+  const times = readValidityTimes(record, message, fetchedAt);
+  const { effectiveStart, effectiveEnd } = times;
+  const limits = readLimits(record, message, qLine);
+  const geometry = parseTextGeometry(text, getReferenceCircle(record, qLine));
+  const schedule = findScheduleText({
+    scheduleField: record.schedule,
+    itemD: message.items.D,
+    body: text,
+    isUsNotice: isUsNotice(record),
+  });
+  const position = qLine.center ?? getFirstPosition(geometry) ?? airportPosition;
+  const isDecoded = !record.isMalformed;
+  const body = normalizeBody(record, text, schedule);
+  const interpretation = interpretNotam(body, {
+    qCode: qLine.qCode,
+    upperLimit: limits.upperLimit,
+    messageType,
+    referencedNotamId,
+    isDecoded,
+  });
+  return {
+    key: getNotamKey(record, location),
+    duplicateKey: getDuplicateKey(record, {
+      notamId,
+      location,
+      effectiveStart,
+      effectiveEnd,
+      schedule,
+      body,
+    }),
+    notamId,
+    location,
+    issuer: record.issuer ?? '',
+    format: message.format,
+    messageType,
+    referencedNotamId,
+    fetchedAt,
+    withdrawal: readWithdrawal(record, fetchedAt),
+    firId: qLine.firId,
+    qCode: qLine.qCode,
+    traffic: qLine.traffic,
+    purpose: qLine.purpose,
+    scope: qLine.scope,
+    schedule,
+    parsedSchedule: schedule ? parseSchedule(schedule, { effectiveStart, effectiveEnd, position }) : null,
+    lat: qLine.center?.lat ?? null,
+    lon: qLine.center?.lon ?? null,
+    radiusNm: qLine.radiusNm,
+    isFirWide: qLine.isFirWide || hasFirWideWording(text),
+    text,
+    rawText: message.rawText,
+    isDecoded,
+    ...times,
+    ...limits,
+    ...geometry,
+    ...interpretation,
+  };
+}

@@ -1,0 +1,100 @@
+import { uniq } from 'es-toolkit';
+
+import { formatInteger } from '@/domain/text/formatCount';
+
+import type { Message } from './message';
+import type { AltitudeLimit, Notam } from './notam';
+import type { NotamRecord } from './notamRecord';
+import type { QLine } from './qLine';
+import { isUsNotice } from './usNotice';
+
+type Limits = Pick<Notam, 'lowerLimit' | 'upperLimit'>;
+
+export const FEET_PER_METER = 1 / 0.3048;
+const FEET_PER_FLIGHT_LEVEL = 100;
+
+const SURFACE: AltitudeLimit = { datum: 'SFC', feet: 0, label: 'SFC' };
+const UNLIMITED: AltitudeLimit = { datum: 'UNL', feet: null, label: 'UNL' };
+const NO_LIMITS: Limits = { lowerLimit: null, upperLimit: null };
+
+/** Examples: `SFC`, `GND`. */
+const SURFACE_WORD = /^(?:SFC|GND|SURFACE|GROUND)\b/;
+/** Examples: `FL115`, `F250`, `NOT INCLUDING FL180`. */
+const FLIGHT_LEVEL = /^(?:NOT INCLUDING )?FL? ?(\d{1,3})\b/;
+/** Examples: `400FT AGL`, `1,500 FT`, `900M AMSL`, `259`. */
+const HEIGHT = /^(\d{1,3},\d{3}|\d{1,6}(?:\.\d+)?) ?(?:(FT|FEET)|(M)(?!SL)|A?MSL|AGL|\)?$)/;
+/** Examples: `AGL`, `ASFC`. */
+const GROUND_DATUM = /AGL|SFC|GND/;
+/** The limits in the body of a US notice. Examples: `SFC-400FT AGL`, `9000FT UP TO BUT NOT INCLUDING FL180`. */
+const US_BAND =
+  /\b(?:SFC|FL\d{3}|\d+FT(?:\s(?:AGL|MSL))?)(?:-|\sUP TO BUT NOT INCLUDING\s)(?:UNL|FL\d{3}|\d+FT(?:\s(?:AGL|MSL))?)/g;
+const US_BAND_SEPARATOR = /-|\sUP TO BUT NOT INCLUDING\s/;
+
+function convertFlightLevel(level: number): AltitudeLimit {
+  if (level === 0) return SURFACE;
+  if (level === 999) return UNLIMITED;
+  return { datum: 'FL', feet: level * FEET_PER_FLIGHT_LEVEL, label: `FL${String(level).padStart(3, '0')}` };
+}
+
+function findDatum(text: string): 'AGL' | 'AMSL' | 'unknown' {
+  if (GROUND_DATUM.test(text)) return text.includes('MSL') ? 'unknown' : 'AGL';
+  return text.includes('MSL') ? 'AMSL' : 'unknown';
+}
+
+/** Parses a value of item F or G. Returns null when it is unreadable. */
+export function parseLimit(text: string): AltitudeLimit | null {
+  if (SURFACE_WORD.test(text)) return SURFACE;
+  if (text.startsWith('UNL')) return UNLIMITED;
+  const level = FLIGHT_LEVEL.exec(text)?.[1];
+  if (level) return convertFlightLevel(Number(level));
+  const [, digits, , meterUnit] = HEIGHT.exec(text) ?? [];
+  if (!digits) return null;
+  const value = Number(digits.replace(',', ''));
+  const datum = findDatum(text);
+  const height = `${formatInteger(value)} ${meterUnit ? 'm' : 'ft'}`;
+  return {
+    datum,
+    feet: Math.round(meterUnit ? value * FEET_PER_METER : value),
+    label: datum === 'unknown' ? height : `${height} ${datum}`,
+  };
+}
+
+/** A US altitude without a datum is above mean sea level. */
+function parseUsLimit(text = ''): AltitudeLimit | null {
+  return parseLimit(text.endsWith('FT') ? `${text} MSL` : text);
+}
+
+/** Returns null when `body` has no band. Several different bands have no single pair of limits. */
+function findUsLimits(body: string): Limits | null {
+  const [band, otherBand] = uniq(body.match(US_BAND) ?? []);
+  if (!band) return null;
+  const [lowerText, upperText] = band.split(US_BAND_SEPARATOR);
+  return otherBand ? NO_LIMITS : { lowerLimit: parseUsLimit(lowerText), upperLimit: parseUsLimit(upperText) };
+}
+
+/** 000/999 is the default of a notice without limits. */
+function readQLineLimits({ lowerLevel = '', upperLevel = '' }: QLine): Limits {
+  if (lowerLevel === '000' && (upperLevel === '999' || upperLevel === '000')) return NO_LIMITS;
+  return { lowerLimit: parseLimit(`FL${lowerLevel}`), upperLimit: parseLimit(`FL${upperLevel}`) };
+}
+
+/** Items F and G override the Q-line, whose levels are rounded and can be converted from another datum. */
+export function readLimits(record: NotamRecord, message: Message, qLine: QLine): Limits {
+  const usLimits = isUsNotice(record) ? findUsLimits(message.text) : null;
+  // Items F and G of a domestic notice are generated from its body, and can lose the datum.
+  if (usLimits && message.format === 'domestic') return usLimits;
+  const fallback = usLimits ?? readQLineLimits(qLine);
+  const lowerText = message.items.F ?? record.lowerLimit;
+  const upperText = message.items.G ?? record.upperLimit;
+  return {
+    lowerLimit: lowerText ? parseLimit(lowerText) : fallback.lowerLimit,
+    upperLimit: upperText ? parseLimit(upperText) : fallback.upperLimit,
+  };
+}
+
+/** Examples: `SFC – FL115`, `Up to 400 ft AGL`. Null when neither limit is known. */
+export function formatLimits({ lowerLimit, upperLimit }: Limits): string | null {
+  if (lowerLimit && upperLimit) return `${lowerLimit.label} – ${upperLimit.label}`;
+  if (upperLimit) return `Up to ${upperLimit.label}`;
+  return lowerLimit ? `From ${lowerLimit.label}` : null;
+}

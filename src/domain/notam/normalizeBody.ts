@@ -1,0 +1,23 @@
+import type { NotamRecord } from './notamRecord';
+import { isUsNotice } from './usNotice';
+
+const LINE_END_OR_PADDING = /\s{2,}|\n/g;
+
+function joinLines(text: string): string {
+  return text.replace(LINE_END_OR_PADDING, ' ');
+}
+
+/**
+ * The text on one line, without the parts in which the two copies of a US notice differ: a leading
+ * location id, and a trailing schedule.
+ */
+export function normalizeBody(record: NotamRecord, text: string, schedule: string | null): string {
+  const line = joinLines(text);
+  if (!isUsNotice(record)) return line;
+  const prefix = `${record.location} `;
+  const suffix = ` ${joinLines(schedule ?? '')}`;
+  return line.slice(
+    line.startsWith(prefix) ? prefix.length : 0,
+    line.endsWith(suffix) ? -suffix.length : undefined,
+  );
+}

@@ -1,0 +1,37 @@
+/** The text on both sides of a word. */
+export interface WordContext {
+  before: string;
+  after: string;
+}
+
+const MAX_NAVAID_ID_LENGTH = 3;
+
+/** Words that stand beside a taxiway or a navaid without naming it. */
+const CONNECTING_WORDS = new Set(
+  'ALL AND ARE AZM BTN BY CL DUE FM FOR IAP IM IN IS LOC NAV NEW NOT NR OF OM ON OPR OR OTS OUT RDL RWY THE TO U/S USE VIA'.split(
+    ' ',
+  ),
+);
+
+/** Examples: `AD`, `36M`. */
+const SURFACE_DESIGNATOR = /^(?:[A-Z]{2}|\d+M)$/;
+/** Examples: `TWY `, `TWY A1, B AND `. */
+const SURFACE_LIST_BEFORE = /\b(?:TWY|TAXIWAY|TXL|STAND|GATE)S?\s(?:\w{1,3}(?:,\s?|\/|\sAND\s))*$/;
+/** Example: `VOR/DME `. */
+const NAVAID_BEFORE = /(?:VOR|DME|NDB|TACAN|VORTAC|IDENT)\s$/;
+/** Example: ` VOR`. */
+const NAVAID_AFTER = /^\s(?:D?VOR|NDB|TACAN)/;
+/** Examples: `'SAT'`, `(PER)`. */
+const ENCLOSING_PAIRS = new Set(["''", '""', '()']);
+
+/** Whether the context shows that `word` names something, even if it is spelled like a contraction. */
+export function isIdentifier(word: string, { before, after }: WordContext): boolean {
+  if (CONNECTING_WORDS.has(word)) return false;
+  if (SURFACE_DESIGNATOR.test(word) && SURFACE_LIST_BEFORE.test(before)) return true;
+  return (
+    word.length <= MAX_NAVAID_ID_LENGTH &&
+    (NAVAID_BEFORE.test(before) ||
+      NAVAID_AFTER.test(after) ||
+      ENCLOSING_PAIRS.has(before.slice(-1) + after.charAt(0)))
+  );
+}
