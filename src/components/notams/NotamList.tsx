@@ -1,0 +1,98 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
+import { RefreshControl, View } from 'react-native';
+
+import { BriefingStatus } from '@/components/briefing/BriefingStatus';
+import { SourceNote } from '@/components/briefing/SourceNote';
+import { useListPadding } from '@/components/ui/Screen';
+import { useTheme } from '@/contexts/theme';
+import type { ListRow } from '@/domain/list/listRows';
+import { type ListSource, useListRows } from '@/hooks/notams/useListRows';
+import type { NotamSelection } from '@/hooks/notams/useNotamSelection';
+import { useRefresh } from '@/hooks/refresh/useRefresh';
+import { useSetting } from '@/hooks/useSettings';
+
+import { LayoutSwitch } from './LayoutSwitch';
+import { NotamListRow } from './NotamListRow';
+
+/** Keeping the first visible row in place could leave newly arrived or unhidden NOTAMs above the viewport. */
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+interface NotamListProps extends PropsWithChildren<ListSource> {
+  selection?: NotamSelection;
+  onRefresh(): Promise<void>;
+}
+
+/** The NOTAMs of a briefing. `children` are controls that scroll with the list, below the layout switch. */
+export function NotamList({ selection, onRefresh, children, ...source }: NotamListProps): ReactNode {
+  const { colors } = useTheme();
+  const { refreshLocations } = useRefresh();
+  const padding = useListPadding({ hasFloatingBar: true });
+  const isCompact = useSetting('listLayout') === 'compact';
+  const listRef = useRef<FlashListRef<ListRow>>(null);
+  const [isPulled, setIsPulled] = useState(false);
+  const { rows, toggleRow } = useListRows(source);
+  const headerIndices = useMemo(
+    () => rows.flatMap((row, index) => (row.type === 'header' ? index : [])),
+    [rows],
+  );
+
+  async function refreshOnPull(): Promise<void> {
+    setIsPulled(true);
+    await onRefresh();
+    setIsPulled(false);
+  }
+
+  async function toggleStickyHeader(row: ListRow, index: number): Promise<void> {
+    // Collapsing from the middle of a group would otherwise skip the start of the following groups.
+    await listRef.current?.scrollToIndex({ index, animated: false });
+    toggleRow(row.key);
+  }
+
+  function renderRow({ item: row, index, target }: ListRenderItemInfo<ListRow>): ReactElement {
+    const isSticky = target === 'StickyHeader';
+    return (
+      <NotamListRow
+        row={row}
+        isCompact={isCompact}
+        isSticky={isSticky}
+        now={source.now}
+        selection={selection}
+        onToggle={() => (isSticky ? void toggleStickyHeader(row, index) : toggleRow(row.key))}
+        onRetry={(location) => void refreshLocations([location])}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => (isCompact ? `compact:${row.type}` : row.type)}
+      stickyHeaderIndices={headerIndices}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={padding}
+      refreshControl={
+        <RefreshControl
+          refreshing={isPulled}
+          onRefresh={() => void refreshOnPull()}
+          tintColor={colors.accent}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors.solid}
+        />
+      }
+      ListHeaderComponent={
+        <View className="gap-2.5 pb-1">
+          <BriefingStatus locations={source.briefing.locations} onRetry={() => void onRefresh()} />
+          <LayoutSwitch />
+          {children}
+        </View>
+      }
+      ListFooterComponent={SourceNote}
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import { sumBy } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { LocationNotice } from '@/components/briefing/LocationNotice';
+import { Banner } from '@/components/ui/Banner';
+import type { ListRow, RowPosition } from '@/domain/list/listRows';
+import type { ListEntry, LocationSection } from '@/domain/list/sections';
+import { formatLocationCodes } from '@/domain/location/failureMessages';
+import type { LocationId } from '@/domain/location/location';
+import { formatCount } from '@/domain/text/formatCount';
+import type { Timestamp } from '@/domain/time/time';
+import type { NotamSelection } from '@/hooks/notams/useNotamSelection';
+
+import { CompactNotamRow } from './CompactNotamRow';
+import { ExclusionsRow } from './ExclusionsRow';
+import { GroupHeader } from './GroupHeader';
+import { JoinedRow } from './JoinedRow';
+import { NotamCard, type NotamCardProps } from './NotamCard';
+
+const STANDALONE_POSITION: RowPosition = { isFirst: true, isLast: true };
+
+interface NotamListRowProps {
+  row: ListRow;
+  isCompact: boolean;
+  isSticky: boolean;
+  now: Timestamp;
+  selection?: NotamSelection;
+  onToggle(): void;
+  onRetry(location: LocationId): void;
+}
+
+function getCardProps(entry: ListEntry, { now, selection }: NotamListRowProps): NotamCardProps {
+  const { notam, location, isNew } = entry.item;
+  return {
+    notam,
+    location,
+    now,
+    isNew,
+    isDuringFlight: entry.isActiveDuringFlight && entry.exclusion === null,
+    note: entry.exclusion?.label,
+    isSelected: selection?.selectedKeys?.has(notam.key),
+    onToggleSelection: selection?.toggleSelection,
+  };
+}
+
+function describeHiddenLocations(sections: LocationSection[]): string {
+  const hiddenCount = sumBy(sections, (section) => section.hiddenCount);
+  const codes = formatLocationCodes(sections.map(({ location }) => location));
+  return `Nothing matches at ${codes} (${formatCount(hiddenCount, 'NOTAM')} hidden).`;
+}
+
+export function NotamListRow(props: NotamListRowProps): ReactNode {
+  const { row, isCompact, isSticky, now, onToggle, onRetry } = props;
+  switch (row.type) {
+    case 'header':
+      return (
+        <GroupHeader
+          group={row.group}
+          isExpanded={row.isExpanded}
+          isSticky={isSticky}
+          now={now}
+          onPress={onToggle}
+        />
+      );
+    case 'notam':
+      return isCompact ? (
+        <JoinedRow {...row.position}>
+          <CompactNotamRow {...getCardProps(row.entry, props)} />
+        </JoinedRow>
+      ) : (
+        <View className="pb-2.5">
+          <NotamCard {...getCardProps(row.entry, props)} />
+        </View>
+      );
+    case 'exclusions':
+      return (
+        <JoinedRow {...(isCompact ? row.position : STANDALONE_POSITION)}>
+          <ExclusionsRow entries={row.group.excludedEntries} isExpanded={row.isExpanded} onPress={onToggle} />
+        </JoinedRow>
+      );
+    case 'locationNotice':
+      return (
+        <View className="pb-2.5">
+          <LocationNotice location={row.location} onRetry={() => onRetry(row.location)} />
+        </View>
+      );
+    case 'hiddenLocations':
+      return (
+        <View className="py-2.5">
+          <Banner icon="eye-off-outline" tone="secondary" message={describeHiddenLocations(row.sections)} />
+        </View>
+      );
+  }
+}

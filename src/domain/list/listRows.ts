@@ -1,0 +1,76 @@
+import type { BriefingLocation } from '@/domain/briefing/briefing';
+
+import { buildRowGroups, type RowGroup, type RowGroupOptions } from './rowGroups';
+import type { ListEntry, LocationSection } from './sections';
+
+/** The position of a row among the rows of its group. */
+export interface RowPosition {
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+export type ListRow = { key: string } & (
+  | { type: 'header'; group: RowGroup; isExpanded: boolean }
+  | { type: 'notam'; entry: ListEntry; position: RowPosition }
+  | { type: 'exclusions'; group: RowGroup; isExpanded: boolean; position: RowPosition }
+  | { type: 'locationNotice'; location: BriefingLocation }
+  | { type: 'hiddenLocations'; sections: LocationSection[] }
+);
+
+export interface ListRowOptions extends RowGroupOptions {
+  /** Rows that the user toggled. A header starts expanded, and an exclusions row starts collapsed. */
+  toggledRowKeys: readonly string[];
+}
+
+function createNotamRow(entry: ListEntry, position: RowPosition): ListRow {
+  const { notam, location } = entry.item;
+  return { type: 'notam', key: `notam:${location.kind}:${notam.key}`, entry, position };
+}
+
+function buildExclusionRows(group: RowGroup, toggledRowKeys: readonly string[]): ListRow[] {
+  const { shownEntries, excludedEntries } = group;
+  if (excludedEntries.length === 0) return [];
+
+  const key = `exclusions:${group.key}`;
+  const isExpanded = toggledRowKeys.includes(key);
+  const position = { isFirst: shownEntries.length === 0, isLast: !isExpanded };
+  return [
+    { type: 'exclusions', key, group, isExpanded, position },
+    ...(isExpanded ? excludedEntries : []).map((entry, index) =>
+      createNotamRow(entry, { isFirst: false, isLast: index === excludedEntries.length - 1 }),
+    ),
+  ];
+}
+
+function buildBodyRows(group: RowGroup, toggledRowKeys: readonly string[]): ListRow[] {
+  const { heading, shownEntries, excludedEntries } = group;
+  if (typeof heading !== 'string' && group.totalCount === 0) {
+    return [{ type: 'locationNotice', key: `locationNotice:${group.key}`, location: heading }];
+  }
+
+  const lastIndex = shownEntries.length + excludedEntries.length - 1;
+  return [
+    ...shownEntries.map((entry, index) =>
+      createNotamRow(entry, { isFirst: index === 0, isLast: index === lastIndex }),
+    ),
+    ...buildExclusionRows(group, toggledRowKeys),
+  ];
+}
+
+function isWhollyHidden({ shownEntries, excludedEntries, hiddenCount }: LocationSection): boolean {
+  return hiddenCount > 0 && shownEntries.length + excludedEntries.length === 0;
+}
+
+/** The rows of a virtualized list. Locations whose items are all hidden share the last row. */
+export function buildListRows(sections: LocationSection[], options: ListRowOptions): ListRow[] {
+  const rows = buildRowGroups(sections, options).flatMap((group): ListRow[] => {
+    const key = `header:${group.key}`;
+    const isExpanded = !options.toggledRowKeys.includes(key);
+    const bodyRows = isExpanded ? buildBodyRows(group, options.toggledRowKeys) : [];
+    return [{ type: 'header', key, group, isExpanded }, ...bodyRows];
+  });
+
+  const hiddenSections = sections.filter(isWhollyHidden);
+  if (hiddenSections.length === 0) return rows;
+  return [...rows, { type: 'hiddenLocations', key: 'hiddenLocations', sections: hiddenSections }];
+}

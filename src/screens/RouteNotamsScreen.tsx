@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import { DeletedRouteState } from '@/components/notams/DeletedRouteState';
+import { RouteBriefingView } from '@/components/notams/RouteBriefingView';
+import { QueryState } from '@/components/ui/QueryState';
+import { Screen } from '@/components/ui/Screen';
+import { useRouteBriefing } from '@/hooks/briefing/useRouteBriefing';
+import { useOpenRouteRefresh } from '@/hooks/refresh/useOpenRouteRefresh';
+import type { ScreenProps } from '@/navigation/screenParams';
+
+export function RouteNotamsScreen({ route: { params } }: ScreenProps<'RouteNotams'>): ReactNode {
+  const query = useRouteBriefing(params.routeId);
+  useOpenRouteRefresh(params.routeId);
+
+  if (query.isSuccess && query.data)
+    return <RouteBriefingView key={query.data.route.id} briefing={query.data} />;
+  return (
+    <Screen title="NOTAMs" titleVariant="heading">
+      <QueryState query={query} subject="this route">
+        {() => <DeletedRouteState />}
+      </QueryState>
+    </Screen>
+  );
+}
