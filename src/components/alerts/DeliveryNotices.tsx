@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { formatUpcomingTime, getFirstUnscheduledTime, type RuleOverview } from '@/domain/alert/alertOverview';
+import { MAX_PENDING_NOTIFICATION_COUNT } from '@/domain/alert/planAlerts';
+import type { Timestamp } from '@/domain/time/time';
+import { useSetting } from '@/hooks/useSettings';
+
+/** The limits on which alerts can arrive while the app is closed. */
+export function DeliveryNotices({
+  overviews,
+  now,
+}: {
+  overviews: RuleOverview[];
+  now: Timestamp;
+}): ReactNode {
+  const navigation = useNavigation();
+  const hasBackgroundRefresh = useSetting('backgroundRefresh');
+  const firstUnscheduledAt = getFirstUnscheduledTime(overviews, now);
+
+  return (
+    <>
+      {firstUnscheduledAt !== null && (
+        <Banner
+          tone="accent"
+          icon="layers-outline"
+          message={`Your device holds the next ${MAX_PENDING_NOTIFICATION_COUNT} alerts. Open Clearway shortly before ${formatUpcomingTime(firstUnscheduledAt, now)} to set the later ones.`}
+        />
+      )}
+      {!hasBackgroundRefresh && (
+        <Banner
+          tone="secondary"
+          icon="sync-outline"
+          message="Background refresh is off, so new NOTAMs get alerts only once you open Clearway."
+          action={{ label: 'Change', onPress: () => navigation.navigate('Settings') }}
+        />
+      )}
+    </>
+  );
+}
