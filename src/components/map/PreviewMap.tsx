@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { usePlatformComponents } from '@/components/platformComponents';
+import { Text } from '@/components/ui/Text';
+import type { Position } from '@/domain/geo/sphere';
+import type { Scene } from '@/domain/map/scene';
+import { useFrame } from '@/hooks/map/useFrame';
+import { useMapCamera } from '@/hooks/map/useMapCamera';
+
+import { MapSurface } from './MapSurface';
+
+/** The top and the sides leave room for an airport's label. */
+const INSETS = { top: 46, right: 44, bottom: 22, left: 44 };
+
+interface PreviewMapProps {
+  accessibilityLabel: string;
+  scene: Scene;
+  /** The map fits these positions whenever the array changes. */
+  extent: Position[];
+  maxZoom: number;
+  caption?: string | null;
+}
+
+/** A small map that takes no gestures, so the screen around it scrolls. A build without a map omits it. */
+export function PreviewMap({
+  accessibilityLabel,
+  scene,
+  extent,
+  maxZoom,
+  caption,
+}: PreviewMapProps): ReactNode {
+  const { MapCanvas } = usePlatformComponents();
+  const camera = useMapCamera({ extent, fitKey: extent, insets: INSETS, maxZoom });
+  const frame = useFrame(scene, camera);
+  if (!MapCanvas) return null;
+
+  return (
+    <View
+      accessible
+      role="img"
+      accessibilityLabel={caption ? `${accessibilityLabel}. ${caption}` : accessibilityLabel}
+      className="h-52 overflow-hidden rounded-card border border-stroke"
+    >
+      <View aria-hidden className="flex-1">
+        <MapSurface camera={camera} overlays={frame} isInteractive={false} />
+      </View>
+      {caption ? (
+        <View className="absolute left-2.5 top-2.5 max-w-[90%] rounded-xl border border-stroke bg-glass px-2.5 py-1">
+          <Text variant="badge">{caption}</Text>
+        </View>
+      ) : null}
+    </View>
+  );
+}

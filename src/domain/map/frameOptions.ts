@@ -1,0 +1,17 @@
+import type { EffectPredicate } from './overlays';
+import { getVisibleBox, type Viewport } from './viewport';
+import type { WorldBox } from './worldBox';
+
+export interface FrameOptions {
+  viewport: Viewport;
+  isInEffect: EffectPredicate;
+  /** The `Notam.key` to highlight. */
+  selectedKey: string | null;
+}
+
+/** A marker whose position is this far outside the viewport still reaches into it. */
+const CULLING_MARGIN_PX = 48;
+
+export function getCullingBox(viewport: Viewport): WorldBox {
+  return getVisibleBox(viewport, CULLING_MARGIN_PX);
+}

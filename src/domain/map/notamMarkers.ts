@@ -1,0 +1,131 @@
+import { clamp, uniq } from 'es-toolkit';
+
+import { getDistanceNm } from '@/domain/geo/sphere';
+import type { Notam } from '@/domain/notam/notam';
+
+import { type FrameOptions, getCullingBox } from './frameOptions';
+import { getNearestX, unprojectPoint, WORLD_SIZE, type WorldPoint } from './mercator';
+import { type NotamMarker, OVERLAY_LIMITS } from './overlays';
+import type { NotamFeature } from './scene';
+import { findHighestSeverity, getEffectiveSeverity } from './severity';
+import {
+  getNmPerPixel,
+  getUnitsPerPixel,
+  getVisibleBox,
+  MAX_ZOOM,
+  TILE_SIZE,
+  type Viewport,
+} from './viewport';
+import { getBoundingBox, hasBoxOverlap } from './worldBox';
+
+/** Options for Supercluster, under the names that react-native-map-clustering also uses. */
+export interface ClusterOptions {
+  radius: number;
+  extent: number;
+  minZoom: number;
+  maxZoom: number;
+}
+
+interface NotamPoint extends WorldPoint {
+  notam: Notam;
+}
+
+const MIN_CELL_SIZE_PX = 24;
+const CLUSTER_RADIUS_PX = 62;
+const MAX_PAGED_CLUSTER_SIZE = 5;
+
+/** An area that reaches into the view from outside gets its point at the edge of the view. */
+function getVisiblePoints(features: readonly NotamFeature[], viewport: Viewport): NotamPoint[] {
+  const cullingBox = getCullingBox(viewport);
+  const view = getVisibleBox(viewport);
+  const points: NotamPoint[] = [];
+  for (const { notam, box } of features) {
+    if (!hasBoxOverlap(box, cullingBox)) continue;
+    const point = { notam, x: getNearestX(box.x, view.x), y: box.y };
+    if (box.halfWidth > 0 && hasBoxOverlap(box, view)) {
+      point.x = clamp(point.x, view.x - view.halfWidth, view.x + view.halfWidth);
+      point.y = clamp(point.y, view.y - view.halfHeight, view.y + view.halfHeight);
+    }
+    points.push(point);
+  }
+  return points;
+}
+
+/** Groups `points` on a grid that is fixed to the world, and coarsens the grid until it is within the limit. */
+function groupByCell(points: readonly NotamPoint[], cellSize: number): NotamPoint[][] {
+  const cells = new Map<number, NotamPoint[]>();
+  const rowCount = WORLD_SIZE / cellSize;
+  for (const point of points) {
+    const cellIndex = Math.floor(point.x / cellSize) * rowCount + Math.floor(point.y / cellSize);
+    const cell = cells.get(cellIndex);
+    if (cell) cell.push(point);
+    else if (cells.size < OVERLAY_LIMITS.notamMarkers) cells.set(cellIndex, [point]);
+    else return groupByCell(points, cellSize * 2);
+  }
+  return [...cells.values()];
+}
+
+function createMarker(points: NotamPoint[], { isInEffect, selectedKey }: FrameOptions): NotamMarker {
+  const { x, y, halfWidth, halfHeight } = getBoundingBox(points);
+  const notams = uniq(points.map(({ notam }) => notam));
+  return {
+    type: 'notams',
+    id: `notams:${x}:${y}`,
+    position: unprojectPoint({ x, y }),
+    notams,
+    extent: [
+      unprojectPoint({ x: x - halfWidth, y: y - halfHeight }),
+      unprojectPoint({ x: x + halfWidth, y: y + halfHeight }),
+    ],
+    severity: getEffectiveSeverity(notams, isInEffect),
+    isSelected: selectedKey !== null && notams.some(({ key }) => key === selectedKey),
+  };
+}
+
+function compareBySize(first: NotamMarker, second: NotamMarker): number {
+  return second.notams.length - first.notams.length || (first.id < second.id ? -1 : 1);
+}
+
+/** One marker for each grid cell in view that holds a feature, the largest first. */
+export function buildNotamMarkers(features: readonly NotamFeature[], options: FrameOptions): NotamMarker[] {
+  const minCellSize = MIN_CELL_SIZE_PX * getUnitsPerPixel(options.viewport.zoom);
+  return groupByCell(getVisiblePoints(features, options.viewport), 2 ** Math.ceil(Math.log2(minCellSize)))
+    .map((points) => createMarker(points, options))
+    .sort(compareBySize);
+}
+
+/** The markers change with each viewport, so the cluster index needs only the current zoom level. */
+export function getClusterOptions({ zoom }: Viewport): ClusterOptions {
+  const level = Math.max(0, Math.floor(zoom));
+  return {
+    radius: CLUSTER_RADIUS_PX / 2 ** (zoom - level),
+    extent: TILE_SIZE,
+    minZoom: level,
+    maxZoom: level,
+  };
+}
+
+/**
+ * The result takes the position of the largest marker. Supercluster grows each cluster from that marker, so
+ * clusters stay one radius apart, which their centroids would not.
+ */
+export function mergeMarkers(markers: readonly NotamMarker[]): NotamMarker {
+  const [largestMarker] = [...markers].sort(compareBySize);
+  if (!largestMarker) throw new RangeError('markers must not be empty');
+  return {
+    ...largestMarker,
+    notams: uniq(markers.flatMap(({ notams }) => notams)),
+    extent: markers.flatMap(({ extent }) => extent),
+    severity: findHighestSeverity((severity) => markers.some((marker) => marker.severity === severity)),
+    isSelected: markers.some(({ isSelected }) => isSelected),
+  };
+}
+
+/** A tap zooms into a large cluster that the closest zoom would split. Any other marker opens its NOTAMs. */
+export function isExpandable({ notams, extent, position }: NotamMarker): boolean {
+  const minSpreadNm = 2 * CLUSTER_RADIUS_PX * getNmPerPixel(MAX_ZOOM, position.lat);
+  return (
+    notams.length > MAX_PAGED_CLUSTER_SIZE &&
+    extent.some((corner) => getDistanceNm(corner, position) > minSpreadNm)
+  );
+}
