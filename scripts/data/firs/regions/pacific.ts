@@ -1,0 +1,81 @@
+import type { FirDefinition } from '../firDefinition';
+
+export const PACIFIC_FIRS: FirDefinition[] = [
+  { id: 'PGZU', name: 'Guam', countries: ['Guam'], outline: { center: '1332N14455E', radiusNm: 250 } },
+  {
+    id: 'PHZH',
+    name: 'Honolulu',
+    outline: `
+      2330N16230W 2500N15930W 2450N15630W 2330N15400W 2130N15200W 1915N15130W 1730N15330W 1700N15600W
+      1745N15900W 1930N16145W 2130N16300W`,
+  },
+  {
+    id: 'AYPM',
+    name: 'Port Moresby',
+    countries: ['Papua New Guinea'],
+    outline: `
+      0330N14000E 0330N14100E 0000N14100E 0000N16000E 0450S16000E 0450S15900E 0640S15600E 0655S15545E
+      0715S15500E 1200S15500E 1200S14400E 1000S14400E 0925S14330E 0920S14200E 0950S14100E 0900S14000E`,
+  },
+  {
+    id: 'ANAU',
+    name: 'Nauru',
+    countries: ['Nauru'],
+    outline: '0330N16000E 0330N17000E 1000S17000E 0450S16000E',
+  },
+  {
+    id: 'AGGG',
+    name: 'Honiara',
+    countries: ['Solomon Is.'],
+    outline: '0450S15500E 0450S16000E 1000S17000E 1148S16652E 1400S16300E 1400S15500E',
+  },
+  {
+    id: 'YBBB',
+    name: 'Brisbane',
+    outline: `
+      1200S11000E 0600S12500E 0600S14500E 1200S16300E 4500S16300E 4433S15000E 4300S15100E 3800S15130E
+      3520S15300E 3330S15155E 3315S15100E 3250S14940E 3150S14835E 3050S14740E 2900S14630E 2900S14330E
+      2610S13830E 2150S13620E 2130S13200E 2313S12828E 2130S12230E 1830S11830E`,
+  },
+  {
+    id: 'YMMM',
+    name: 'Melbourne',
+    outline: '0600S07500E 0000N07800E 0000N10000E 2000S16300E 9000S16300E 9000S07500E',
+  },
+  {
+    id: 'NFFF',
+    name: 'Nadi',
+    countries: ['Fiji', 'Vanuatu', 'New Caledonia'],
+    outline: `
+      0330N17000E 0330N18000E 0500S18000E 0500S17100W 1230S17500W 1800S17630W 2500S18000E 2500S17125E
+      2800S16800E 3000S16300E 1400S16300E 0500S16500E`,
+  },
+  {
+    id: 'NTTT',
+    name: 'Tahiti',
+    countries: ['Fr. Polynesia'],
+    outline: '0330N14500W 0330N12000W 3000S12000W 3000S15700W 0500S15700W 0500S15500W',
+  },
+  {
+    id: 'NZZC',
+    name: 'New Zealand',
+    countries: ['New Zealand'],
+    outline: `
+      3335S17200E 3330S17500E 3430S17800E 3700S18000E 3930S18000E 4230S17730E 4530S17500E 4830S17000E
+      4800S16600E 4530S16430E 4130S16900E 3730S17040E`,
+  },
+  {
+    id: 'NZZO',
+    name: 'Auckland Oceanic',
+    countries: ['Samoa', 'Tonga', 'Cook Is.'],
+    outline: '0500S17500E 0500S13100W 9000S13100W 9000S16300E 2500S16300E',
+  },
+  {
+    id: 'KZAK',
+    name: 'Oakland Oceanic',
+    countries: ['Micronesia', 'Marshall Is.', 'Palau'],
+    outline: `
+      2500N12800E 5000N16000E 5800N15000W 5400N13000W 4000N12000W 0330N12000W 0600S14500W 0600S17000E
+      0200S14000E 0200N12800E`,
+  },
+];
