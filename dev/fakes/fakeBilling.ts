@@ -1,4 +1,10 @@
-import type { Entitlement, Plan, PurchaseResult } from '@/domain/billing/billing';
+import {
+  type Entitlement,
+  INACTIVE_ENTITLEMENT,
+  type Plan,
+  PRODUCTS,
+  type PurchaseResult,
+} from '@/domain/billing/billing';
 import { MS_PER_DAY } from '@/domain/time/time';
 import type { Billing } from '@/ports/billing';
 import type { Clock } from '@/ports/device';
@@ -22,20 +28,11 @@ export interface FakeBilling extends Billing {
   setState(changes: Partial<FakeBillingState>): void;
 }
 
-const YEARLY_PLAN: Plan = {
-  productId: 'test.12_months',
-  monthCount: 12,
-  displayPrice: '$29.99',
-  price: 29.99,
-  currencyCode: 'USD',
-};
-const TWO_MONTH_PLAN: Plan = {
-  productId: 'test.2_months',
-  monthCount: 2,
-  displayPrice: '$6.99',
-  price: 6.99,
-  currencyCode: 'USD',
-};
+const PLANS: Plan[] = PRODUCTS.map((product) => {
+  const price = product.monthCount === 12 ? 29.99 : 6.99;
+  const displayPrice = price.toLocaleString(undefined, { style: 'currency', currency: 'USD' });
+  return { ...product, price, displayPrice, currencyCode: 'USD' };
+});
 const REMAINING_TERM_MS = 53 * MS_PER_DAY;
 
 export function createFakeBilling(clock: Clock): FakeBilling {
@@ -45,7 +42,7 @@ export function createFakeBilling(clock: Clock): FakeBilling {
     availability: 'available',
     purchaseOutcome: 'purchased',
   };
-  let ownedProductId = YEARLY_PLAN.productId;
+  let ownedProductId = PLANS[0]?.productId ?? null;
 
   async function connectToStore(): Promise<void> {
     if (state.availability === 'unreachable') throw new Error('Simulated store failure');
@@ -56,7 +53,7 @@ export function createFakeBilling(clock: Clock): FakeBilling {
     await connectToStore();
     return state.subscription === 'active'
       ? { active: true, productId: ownedProductId, expiresAt: clock.getNow() + REMAINING_TERM_MS }
-      : { active: false, productId: null, expiresAt: null };
+      : INACTIVE_ENTITLEMENT;
   }
 
   return {
@@ -64,7 +61,7 @@ export function createFakeBilling(clock: Clock): FakeBilling {
     getEntitlement,
     async getPlans() {
       await connectToStore();
-      return [YEARLY_PLAN, TWO_MONTH_PLAN];
+      return PLANS;
     },
     async buy(productId) {
       await connectToStore();

@@ -4,11 +4,13 @@ import { useServices } from '@/contexts/services';
 import type { ServiceContext } from '@/services/serviceContext';
 import type { Topic } from '@/storage/database';
 
-interface StoredQueryOptions<Data> {
+interface StoredQueryOptions<Data, Selected> {
   queryKey: QueryKey;
   /** The query runs again after each write to one of these topics. */
   topics: Topic[];
   loadData(context: ServiceContext): Promise<Data>;
+  /** The component re-renders only when the selected value changes. */
+  selectData?(data: Data): Selected;
   isEnabled?: boolean;
   /** Keeps the previous key's data while the next key loads, as in a search. */
   keepsPreviousData?: boolean;
@@ -16,12 +18,15 @@ interface StoredQueryOptions<Data> {
   isDiscardedOnUnmount?: boolean;
 }
 
-export function useStoredQuery<Data>(options: StoredQueryOptions<Data>): UseQueryResult<Data> {
+export function useStoredQuery<Data, Selected = Data>(
+  options: StoredQueryOptions<Data, Selected>,
+): UseQueryResult<Selected> {
   const context = useServices();
   return useQuery({
     queryKey: options.queryKey,
     queryFn: () => options.loadData(context),
     meta: { topics: options.topics },
+    select: options.selectData,
     enabled: options.isEnabled,
     placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
     gcTime: options.isDiscardedOnUnmount ? 0 : undefined,

@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useTheme } from '@/contexts/theme';
 import { useAlertSync } from '@/hooks/alerts/useAlertSync';
 import { useHasAccess } from '@/hooks/billing/useEntitlement';
-import { useEntitlementCheck } from '@/hooks/billing/useEntitlementCheck';
+import { useAutomaticEntitlementCheck } from '@/hooks/billing/useEntitlementCheck';
 import { useAutomaticRefresh } from '@/hooks/refresh/useAutomaticRefresh';
 import { useBackgroundRegistration } from '@/hooks/refresh/useBackgroundRegistration';
 import { AboutScreen } from '@/screens/AboutScreen';
@@ -45,7 +45,7 @@ export function RootNavigator(): ReactNode {
   const { scheme, colors } = useTheme();
   const hasAccess = useHasAccess();
   const [isReady, setIsReady] = useState(false);
-  useEntitlementCheck();
+  useAutomaticEntitlementCheck();
   useBackgroundRegistration();
   useAlertSync();
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;

@@ -4,6 +4,7 @@ import type { Entitlement, Plan, PurchaseResult } from '@/domain/billing/billing
 export interface Billing {
   /** The store's page for changing or cancelling a subscription. */
   readonly managementUrl: string;
+  /** At least one plan, longest first. */
   getPlans(): Promise<Plan[]>;
   buy(productId: string): Promise<PurchaseResult>;
   restore(): Promise<Entitlement>;

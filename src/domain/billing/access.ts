@@ -1,6 +1,6 @@
 import { MS_PER_HOUR, type Timestamp } from '@/domain/time/time';
 
-import type { Entitlement } from './billing';
+import { type Entitlement, INACTIVE_ENTITLEMENT } from './billing';
 
 /** How long an entitlement holds past its expiry while the store has not confirmed a lapse. */
 const GRACE_PERIOD_MS = 72 * MS_PER_HOUR;
@@ -13,9 +13,7 @@ export interface StoredEntitlement extends Entitlement {
 }
 
 export const UNCHECKED_ENTITLEMENT: StoredEntitlement = {
-  active: false,
-  productId: null,
-  expiresAt: null,
+  ...INACTIVE_ENTITLEMENT,
   checkedAt: null,
   wasEverActive: false,
 };

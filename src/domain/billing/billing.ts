@@ -18,3 +18,11 @@ export interface Entitlement {
 
 export type PurchaseResult =
   { status: 'purchased'; entitlement: Entitlement } | { status: 'pending' | 'cancelled' };
+
+/** The subscriptions that both stores must define, longest first. */
+export const PRODUCTS: Pick<Plan, 'productId' | 'monthCount'>[] = [
+  { productId: 'clearway.subscription.12_months', monthCount: 12 },
+  { productId: 'clearway.subscription.2_months', monthCount: 2 },
+];
+
+export const INACTIVE_ENTITLEMENT: Entitlement = { active: false, productId: null, expiresAt: null };
