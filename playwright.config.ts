@@ -12,7 +12,6 @@ export default defineConfig({
   use: {
     baseURL: `http://localhost:${PORT}`,
     viewport: { width: 390, height: 844 },
-    locale: 'en-GB',
     actionTimeout: 30_000,
     launchOptions: CHROMIUM_LAUNCH_OPTIONS,
   },

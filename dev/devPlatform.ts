@@ -3,6 +3,7 @@ import type { DevicePorts } from '@/ports/ports';
 
 /** What differs between a phone and the browser preview. */
 export interface DevPlatform {
-  ports: DevicePorts;
+  /** The browser has no notifier. */
+  ports: Omit<DevicePorts, 'notifier'> & Partial<Pick<DevicePorts, 'notifier'>>;
   components: PlatformComponents;
 }

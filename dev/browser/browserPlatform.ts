@@ -11,11 +11,11 @@ import { systemClock } from '@/adapters/systemClock';
 import type { FileDownloader } from '@/ports/device';
 import type { DevPlatform } from '@dev/devPlatform';
 import { createFakeBackgroundScheduler } from '@dev/fakes/fakeBackgroundScheduler';
-import { createFakeNotifier } from '@dev/fakes/fakeNotifier';
 
 import { BrowserDateTimeField } from './BrowserDateTimeField';
 import { browserDialogs, browserShareSheet } from './browserDialogs';
 import { BrowserMapCanvas } from './map/BrowserMapCanvas';
+import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 
 import './browser.css';
 
@@ -32,13 +32,13 @@ const browserFileDownloader: FileDownloader = {
 };
 
 export function createBrowserPlatform(databaseName: string): DevPlatform {
+  suppressClickAfterDrag();
   return {
     ports: {
       createUuid: randomUUID,
       setNativeAppearance: noop,
       openDatabaseConnection: () => openSqliteConnection(databaseName),
       keyValueStorage: AsyncStorage,
-      notifier: createFakeNotifier(systemClock, 'undetermined'),
       clock: systemClock,
       network: networkStatus,
       backgroundScheduler: createFakeBackgroundScheduler(),

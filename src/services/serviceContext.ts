@@ -9,6 +9,7 @@ import { loadPersistedStore, type PersistedStore } from '@/stores/persistedStore
 import { createRefreshStore, type RefreshStore } from '@/stores/refreshStore';
 
 import { installBundledAirportDatabase } from './airports/installBundledAirportDatabase';
+import { decodeOutdatedNotams } from './refresh/decodeOutdatedNotams';
 
 /** The first parameter of every service. The UI and the background task share one instance. */
 export interface ServiceContext extends Ports {
@@ -28,6 +29,7 @@ export async function createServiceContext(ports: Ports): Promise<ServiceContext
   ]);
   const database = await openDatabase(await ports.openDatabaseConnection());
   await installBundledAirportDatabase(database);
+  await decodeOutdatedNotams(database);
 
   return {
     ...ports,

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -62,6 +62,7 @@ export function Screen({ footer, children, ...headerProps }: ScreenProps): React
 }
 
 interface ScrollContentProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
   hasFloatingBar?: boolean;
 }
 

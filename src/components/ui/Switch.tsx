@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { Switch as NativeSwitch } from 'react-native';
 
-import { SEVERITY_COLORS } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
 
 export interface SwitchProps {
@@ -14,7 +13,7 @@ export function Switch(props: SwitchProps): ReactNode {
   const { colors } = useTheme();
   return (
     <NativeSwitch
-      trackColor={{ false: SEVERITY_COLORS.information, true: colors.brand }}
+      trackColor={{ false: colors.switchTrack, true: colors.brand }}
       thumbColor={colors.inverse}
       hitSlop={8}
       {...props}

@@ -7,11 +7,11 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { MAX_FONT_SCALE, Text } from './Text';
 
-interface InputProps extends TextInputProps {
+export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-function Input(props: InputProps): ReactNode {
+export function Input(props: InputProps): ReactNode {
   const { colors, scheme } = useTheme();
   return (
     <TextInput
