@@ -13,6 +13,14 @@ const REQUIRED_PRODUCTION_VARIABLES = [
   'PRIVACY_URL',
 ];
 
+/** Requested by the project template or by a library. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+  'SYSTEM_ALERT_WINDOW',
+  'ACCESS_WIFI_STATE',
+];
+
 const isProduction = process.env.APP_VARIANT === 'production';
 
 function readVariable(name: string): string | undefined {
@@ -61,8 +69,49 @@ export default function createConfig(): ExpoConfig {
     userInterfaceStyle: 'automatic',
     backgroundColor: BACKGROUND_COLOR,
     primaryColor: BRAND_COLOR,
-    ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
-    android: { package: APPLICATION_ID },
+    platforms: ['ios', 'android'],
+    icon: './assets/images/icon.png',
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      supportsTablet: true,
+      config: { usesNonExemptEncryption: false },
+    },
+    android: {
+      package: APPLICATION_ID,
+      adaptiveIcon: {
+        foregroundImage: './assets/images/adaptive-icon.png',
+        monochromeImage: './assets/images/adaptive-icon.png',
+        backgroundColor: BRAND_COLOR,
+      },
+      // Without this permission Android can deliver an alert late.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+      blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
+    },
+    plugins: [
+      // Mods run in reverse order, so this one must precede expo-notifications.
+      './plugins/withoutPushEntitlement',
+      ...(isProduction ? [] : ['./plugins/withoutStoreBilling']),
+      ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_COLOR }],
+      [
+        'expo-splash-screen',
+        { image: './assets/images/splash-icon.png', imageWidth: 120, backgroundColor: BACKGROUND_COLOR },
+      ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission:
+            'Clearway uses your position to centre the map when you tap Locate me.',
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      [
+        'react-native-maps',
+        { iosGoogleMapsApiKey: googleMapsApiKeys.ios, androidGoogleMapsApiKey: googleMapsApiKeys.android },
+      ],
+      'expo-background-task',
+    ],
     extra: {
       notamApi: {
         baseUrl: readUrl('NOTAM_API_URL'),
