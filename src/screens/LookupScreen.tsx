@@ -6,6 +6,7 @@ import { useAlertAction } from '@/components/notams/useAlertAction';
 import { playHaptic } from '@/components/ui/haptics';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
+import { getShortName } from '@/domain/airport/names';
 import { createLookupDraft } from '@/domain/list/lookupDraft';
 import type { NamedLocation } from '@/domain/location/location';
 import { describeFreshness } from '@/domain/location/locationStatus';
@@ -38,7 +39,7 @@ export function LookupScreen({ route: { params }, navigation }: ScreenProps<'Loo
 
   return (
     <Screen
-      title={location?.name ?? code}
+      title={location ? getShortName(location) : code}
       titleVariant="heading"
       subtitle={location && `${code} · ${describeFreshness([location], now)}`}
     >

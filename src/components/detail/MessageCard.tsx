@@ -4,7 +4,7 @@ import { MarkedText } from '@/components/notams/MarkedText';
 import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
-import { getBodyText, getOriginalText, splitIntoBlocks } from '@/domain/list/displayText';
+import { getBodyText, getOriginalText, splitIntoBlocks, wrapQLine } from '@/domain/list/displayText';
 import type { Notam } from '@/domain/notam/notam';
 import { convertToPlainLanguage } from '@/domain/notam/plainLanguage';
 
@@ -18,7 +18,10 @@ export function MessageCard({ notam }: { notam: Notam }): ReactNode {
   const [wording, setWording] = useState<'original' | 'plain'>('original');
   const isOriginal = wording === 'original';
   const blocks = useMemo(
-    () => splitIntoBlocks(isOriginal ? getOriginalText(notam) : convertToPlainLanguage(getBodyText(notam))),
+    () =>
+      splitIntoBlocks(
+        isOriginal ? wrapQLine(getOriginalText(notam)) : convertToPlainLanguage(getBodyText(notam)),
+      ),
     [isOriginal, notam],
   );
 

@@ -7,6 +7,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII } from '@/constants/tokens';
 
+import { useIsNarrow } from './useIsNarrow';
+
 export interface PillAction {
   label: string;
   icon: IconName;
@@ -19,6 +21,7 @@ export interface PillAction {
 
 /** A row of actions that floats over the bottom of a screen. */
 export function ActionPill({ actions }: { actions: PillAction[] }): ReactNode {
+  const layoutClasses = useIsNarrow() ? 'min-w-[72px] py-1' : 'flex-row gap-1.5';
   return (
     <FloatingBar>
       <Glass borderRadius={RADII.sheet} className="max-w-full flex-row p-1">
@@ -28,7 +31,7 @@ export function ActionPill({ actions }: { actions: PillAction[] }): ReactNode {
             accessibilityLabel={accessibilityLabel ?? label}
             disabled={isDisabled}
             onPress={() => onPress()}
-            className={`min-h-12 shrink flex-row items-center gap-1.5 rounded-full ${isPrimary ? 'bg-brand px-5' : 'px-3'}`}
+            className={`min-h-12 shrink items-center justify-center rounded-full ${layoutClasses} ${isPrimary ? 'bg-brand px-5' : 'px-3'}`}
           >
             <Icon name={icon} size={19} tone={isPrimary ? 'inverse' : 'accent'} />
             <Text

@@ -7,12 +7,15 @@ import { getPreviewText } from '@/domain/list/displayText';
 import { SEVERITY_LABELS } from '@/domain/list/labels';
 
 import { MarkedText } from './MarkedText';
-import { getStatusBadge, SEVERITY_TONES } from './notamAppearance';
+import { getColorSeverity, getStatusBadge, SEVERITY_TONES } from './notamAppearance';
 import { DURING_FLIGHT_LABEL, type NotamCardProps } from './NotamCard';
 import { NotamTouchable } from './NotamTouchable';
+import { useIsNarrow } from './useIsNarrow';
 
 export const CompactNotamRow = memo(function CompactNotamRow(props: NotamCardProps): ReactNode {
   const { notam, now, isNew, isDuringFlight, note, isSelected, onToggleSelection } = props;
+  const isNarrow = useIsNarrow();
+  const colorSeverity = getColorSeverity(notam, now);
   const state = note ?? (isDuringFlight ? DURING_FLIGHT_LABEL : getStatusBadge(notam, now).label);
 
   return (
@@ -24,10 +27,7 @@ export const CompactNotamRow = memo(function CompactNotamRow(props: NotamCardPro
       className={`flex-row gap-2.5 py-2 pl-3.5 pr-11 ${isSelected ? 'bg-accent-soft' : 'bg-transparent'}`}
       accessoryClassName="right-0.5 top-1"
     >
-      <View
-        className="my-0.5 w-1 rounded-full"
-        style={{ backgroundColor: SEVERITY_COLORS[notam.severity] }}
-      />
+      <View className="my-0.5 w-1 rounded-full" style={{ backgroundColor: SEVERITY_COLORS[colorSeverity] }} />
       <View className="flex-1">
         <View className="flex-row items-center gap-2">
           {isNew && <View className="-mr-0.5 size-2 rounded-full bg-accent" />}
@@ -36,8 +36,8 @@ export const CompactNotamRow = memo(function CompactNotamRow(props: NotamCardPro
           </Text>
           <MarkedText text={getPreviewText(notam)} numberOfLines={1} className="flex-1" />
         </View>
-        <Text variant="footnote" tone="secondary" numberOfLines={1}>
-          <Text variant="badge" tone={SEVERITY_TONES[notam.severity]}>
+        <Text variant="footnote" tone="secondary" numberOfLines={isNarrow ? 3 : 1}>
+          <Text variant="badge" tone={SEVERITY_TONES[colorSeverity]}>
             {SEVERITY_LABELS[notam.severity]}
           </Text>
           {` · ${state} · ${notam.summary}`}

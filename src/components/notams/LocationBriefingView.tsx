@@ -8,6 +8,7 @@ import { useQuickSearch } from '@/hooks/notams/useQuickSearch';
 import { useRefresh } from '@/hooks/refresh/useRefresh';
 import { useRefreshTrigger } from '@/hooks/refresh/useRefreshTrigger';
 
+import { EmptyLocationState } from './EmptyLocationState';
 import { NotamList } from './NotamList';
 
 interface LocationBriefingViewProps {
@@ -16,12 +17,17 @@ interface LocationBriefingViewProps {
   now: Timestamp;
 }
 
-/** A searchable list without a route, so without a filter or a flight. */
+/** The searchable list of one location, which it fetches when it is stale. */
 export function LocationBriefingView({ briefing, pinnedKeys, now }: LocationBriefingViewProps): ReactNode {
   const { items, locations } = briefing;
   const { refreshLocations } = useRefresh();
   const { query, setQuery, visibleItems } = useQuickSearch(items);
   useRefreshTrigger(() => refreshLocations(locations, { isStaleOnly: true }));
+  const refreshLocation = (): void => void refreshLocations(locations);
+
+  const [location] = locations;
+  if (location && items.length === 0)
+    return <EmptyLocationState location={location} onRetry={refreshLocation} />;
 
   return (
     <NotamList
@@ -30,7 +36,7 @@ export function LocationBriefingView({ briefing, pinnedKeys, now }: LocationBrie
       visibleItems={visibleItems}
       pinnedKeys={pinnedKeys}
       now={now}
-      onRefresh={() => refreshLocations(locations)}
+      onRefresh={refreshLocation}
     >
       <NotamSearchField value={query} onChangeText={setQuery} />
       <HiddenSummary items={items} visibleItems={visibleItems} now={now} onClear={() => setQuery('')} />

@@ -16,7 +16,7 @@ import type { Timestamp } from '@/domain/time/time';
 import { useLocalTimeZone } from '@/hooks/notams/useLocalTimeZone';
 
 import { MarkedText } from './MarkedText';
-import { CATEGORY_ICONS, getStatusBadge, SEVERITY_TONES } from './notamAppearance';
+import { CATEGORY_ICONS, getColorSeverity, getStatusBadge, SEVERITY_TONES } from './notamAppearance';
 import { NotamTouchable, type SelectionProps } from './NotamTouchable';
 
 export const DURING_FLIGHT_LABEL = 'During your flight';
@@ -48,6 +48,7 @@ export const NotamCard = memo(function NotamCard(props: NotamCardProps): ReactNo
   const { notam, location, now, isNew, isDuringFlight, note, children, ...selectionProps } = props;
   const timeZone = useLocalTimeZone(location);
   const statusBadge = getStatusBadge(notam, now);
+  const colorSeverity = getColorSeverity(notam, now);
   const validity = formatValidity(notam, { now, timeZone });
   const schedule = notam.schedule && `${notam.schedule} (UTC)`;
   const limits = formatLimits(notam);
@@ -71,14 +72,14 @@ export const NotamCard = memo(function NotamCard(props: NotamCardProps): ReactNo
       <View className="flex-row gap-3 pr-7">
         <GradientTile
           icon={CATEGORY_ICONS[notam.category]}
-          gradient={notam.severity}
+          gradient={colorSeverity}
           size={38}
           hasDot={isNew}
         />
         <View className="flex-1">
           <Text variant="headline">{notam.summary}</Text>
           <Text variant="footnote" tone="secondary">
-            <Text variant="badge" tone={SEVERITY_TONES[notam.severity]}>
+            <Text variant="badge" tone={SEVERITY_TONES[colorSeverity]}>
               {SEVERITY_LABELS[notam.severity]}
             </Text>
             {` · ${CATEGORY_LABELS[notam.category]} · ${notam.location}\u00a0`}
@@ -91,10 +92,9 @@ export const NotamCard = memo(function NotamCard(props: NotamCardProps): ReactNo
       {children ?? <MarkedText text={getPreviewText(notam)} numberOfLines={4} />}
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
         {isDuringFlight && (
-          <Badge label={DURING_FLIGHT_LABEL} icon="airplane" tone={SEVERITY_TONES[notam.severity]} />
+          <Badge label={DURING_FLIGHT_LABEL} icon="airplane" tone={SEVERITY_TONES[colorSeverity]} />
         )}
         <Badge {...statusBadge} />
-        {!notam.isDecoded && <Badge label="Not decoded" icon="warning" tone="caution" />}
         <Text variant="footnote" tone="secondary" className="shrink">
           {validity}
         </Text>

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { type PropsWithChildren, type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useMemo, useRef } from 'react';
 import { RefreshControl, View } from 'react-native';
 
 import { BriefingStatus } from '@/components/briefing/BriefingStatus';
@@ -20,7 +20,7 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface NotamListProps extends PropsWithChildren<ListSource> {
   selection?: NotamSelection;
-  onRefresh(): Promise<void>;
+  onRefresh(): void;
 }
 
 /** The NOTAMs of a briefing. `children` are controls that scroll with the list, below the layout switch. */
@@ -30,18 +30,11 @@ export function NotamList({ selection, onRefresh, children, ...source }: NotamLi
   const padding = useListPadding({ hasFloatingBar: true });
   const isCompact = useSetting('listLayout') === 'compact';
   const listRef = useRef<FlashListRef<ListRow>>(null);
-  const [isPulled, setIsPulled] = useState(false);
   const { rows, toggleRow } = useListRows(source);
   const headerIndices = useMemo(
     () => rows.flatMap((row, index) => (row.type === 'header' ? index : [])),
     [rows],
   );
-
-  async function refreshOnPull(): Promise<void> {
-    setIsPulled(true);
-    await onRefresh();
-    setIsPulled(false);
-  }
 
   async function toggleStickyHeader(row: ListRow, index: number): Promise<void> {
     // Collapsing from the middle of a group would otherwise skip the start of the following groups.
@@ -77,9 +70,10 @@ export function NotamList({ selection, onRefresh, children, ...source }: NotamLi
       keyboardDismissMode="on-drag"
       contentContainerStyle={padding}
       refreshControl={
+        // BriefingStatus shows the progress.
         <RefreshControl
-          refreshing={isPulled}
-          onRefresh={() => void refreshOnPull()}
+          refreshing={false}
+          onRefresh={onRefresh}
           tintColor={colors.accent}
           colors={[colors.accent]}
           progressBackgroundColor={colors.solid}
@@ -87,7 +81,7 @@ export function NotamList({ selection, onRefresh, children, ...source }: NotamLi
       }
       ListHeaderComponent={
         <View className="gap-2.5 pb-1">
-          <BriefingStatus locations={source.briefing.locations} onRetry={() => void onRefresh()} />
+          <BriefingStatus locations={source.briefing.locations} onRetry={onRefresh} />
           <LayoutSwitch />
           {children}
         </View>

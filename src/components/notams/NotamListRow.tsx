@@ -1,20 +1,17 @@
-import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { LocationNotice } from '@/components/briefing/LocationNotice';
-import { Banner } from '@/components/ui/Banner';
 import type { ListRow, RowPosition } from '@/domain/list/listRows';
-import type { ListEntry, LocationSection } from '@/domain/list/sections';
-import { formatLocationCodes } from '@/domain/location/failureMessages';
+import type { ListEntry } from '@/domain/list/sections';
 import type { LocationId } from '@/domain/location/location';
-import { formatCount } from '@/domain/text/formatCount';
 import type { Timestamp } from '@/domain/time/time';
 import type { NotamSelection } from '@/hooks/notams/useNotamSelection';
 
 import { CompactNotamRow } from './CompactNotamRow';
 import { ExclusionsRow } from './ExclusionsRow';
 import { GroupHeader } from './GroupHeader';
+import { HiddenLocationsRow } from './HiddenLocationsRow';
 import { JoinedRow } from './JoinedRow';
 import { NotamCard, type NotamCardProps } from './NotamCard';
 
@@ -42,12 +39,6 @@ function getCardProps(entry: ListEntry, { now, selection }: NotamListRowProps): 
     isSelected: selection?.selectedKeys?.has(notam.key),
     onToggleSelection: selection?.toggleSelection,
   };
-}
-
-function describeHiddenLocations(sections: LocationSection[]): string {
-  const hiddenCount = sumBy(sections, (section) => section.hiddenCount);
-  const codes = formatLocationCodes(sections.map(({ location }) => location));
-  return `Nothing matches at ${codes} (${formatCount(hiddenCount, 'NOTAM')} hidden).`;
 }
 
 export function NotamListRow(props: NotamListRowProps): ReactNode {
@@ -86,10 +77,6 @@ export function NotamListRow(props: NotamListRowProps): ReactNode {
         </View>
       );
     case 'hiddenLocations':
-      return (
-        <View className="py-2.5">
-          <Banner icon="eye-off-outline" tone="secondary" message={describeHiddenLocations(row.sections)} />
-        </View>
-      );
+      return <HiddenLocationsRow sections={row.sections} />;
   }
 }

@@ -45,7 +45,7 @@ export function RouteBriefingView({ briefing }: { briefing: RouteBriefing }): Re
         visibleItems={visibleItems}
         selection={selection}
         now={now}
-        onRefresh={() => refreshRoutes({ routeIds: [route.id] })}
+        onRefresh={() => void refreshRoutes({ routeIds: [route.id] })}
       >
         <RouteControls
           briefing={briefing}

@@ -5,6 +5,7 @@ import { AlreadyInForceRow } from '@/components/filters/AlreadyInForceRow';
 import { HiddenSummary } from '@/components/filters/HiddenSummary';
 import { NotamSearchField } from '@/components/filters/NotamSearchField';
 import { FlightChip } from '@/components/flight/FlightChip';
+import { RouteCapBanner } from '@/components/routes/RouteCapBanner';
 import { Banner } from '@/components/ui/Banner';
 import { Chip, ChipGroup, getSelectionClasses } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
@@ -82,6 +83,7 @@ export function RouteControls({
           action={{ label: 'Update', onPress: () => navigation.navigate('FlightDetails', { routeId }) }}
         />
       )}
+      <RouteCapBanner route={route} />
       <ChangesLink briefing={briefing} now={now} />
       <HiddenSummary
         items={items}

@@ -35,3 +35,9 @@ export function getStatusBadge(notam: Notam, now: Timestamp): BadgeProps {
   const status = getNotamStatus(notam, now);
   return { ...STATUS_BADGES[status.kind], label: describeStatus(notam, status, now) };
 }
+
+/** The severity whose colour `notam` takes. A NOTAM that has ended is grey, so it is not read as in force. */
+export function getColorSeverity(notam: Notam, now: Timestamp): Severity {
+  const hasEnded = notam.withdrawal !== null || getNotamStatus(notam, now).kind === 'expired';
+  return hasEnded ? 'information' : notam.severity;
+}

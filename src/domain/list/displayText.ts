@@ -5,6 +5,8 @@ import type { Notam } from '@/domain/notam/notam';
 /** More than a card can show on a tablet. A text can have 64,000 characters, which are slow to lay out. */
 const MAX_PREVIEW_LENGTH = 400;
 const MAX_BLOCK_LINE_COUNT = 60;
+/** Matches the slash before the position in `Q) EGTT/QMRLC/IV/NBO/A/000/999/5128N00028W005`. */
+const Q_LINE_POSITION_SEPARATOR = /\/(?=\d{4}[NS]\d{5}[EW])/;
 const MISSING_TEXT_MESSAGE = 'The text of this NOTAM is missing. Check an official briefing.';
 
 /** Never empty: falls back to the whole message, and then to a notice that the text is missing. */
@@ -15,6 +17,11 @@ export function getBodyText(notam: Notam): string {
 /** The message as published. Never empty. */
 export function getOriginalText(notam: Notam): string {
   return notam.rawText.trim() || getBodyText(notam);
+}
+
+/** A Q-line has no spaces and is wider than a phone, so it would otherwise wrap inside a coordinate. */
+export function wrapQLine(message: string): string {
+  return message.replace(Q_LINE_POSITION_SEPARATOR, '/\n');
 }
 
 /** The start of the body, on one line. */

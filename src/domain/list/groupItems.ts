@@ -1,7 +1,7 @@
 import type { BriefingItem, BriefingLocation } from '@/domain/briefing/briefing';
 import type { LocationId } from '@/domain/location/location';
 import { type Notam, SEVERITY_RANK } from '@/domain/notam/notam';
-import { getNotamStatus, isCurrentStatus } from '@/domain/notam/status';
+import { getNotamStatus, isCurrentStatus, type NotamStatus } from '@/domain/notam/status';
 import type { Timestamp } from '@/domain/time/time';
 
 export interface LocationGroup {
@@ -16,8 +16,7 @@ export function getLocationKey({ kind, code }: LocationId): string {
 }
 
 /** One decimal digit for each criterion, the most significant first. A lower rank is listed earlier. */
-function getRank(notam: Notam, now: Timestamp): number {
-  const status = getNotamStatus(notam, now);
+function getRank(notam: Notam, status: NotamStatus): number {
   return (
     (status.kind === 'expired' ? 1000 : 0) +
     SEVERITY_RANK[notam.severity] * 100 +
@@ -28,15 +27,15 @@ function getRank(notam: Notam, now: Timestamp): number {
 
 /**
  * Most severe first and expired last. Within a severity: aerodrome closures, runway closures, then the rest,
- * each with active NOTAMs first and then by how near their start is to `now`.
+ * each with the most recently started first and then the soonest to become active.
  */
 export function sortBySeverity(items: BriefingItem[], now: Timestamp): BriefingItem[] {
   return items
-    .map((item) => ({
-      item,
-      rank: getRank(item.notam, now),
-      startDistanceMs: Math.abs(item.notam.effectiveStart - now),
-    }))
+    .map((item) => {
+      const status = getNotamStatus(item.notam, now);
+      const startAt = status.nextStartAt ?? item.notam.effectiveStart;
+      return { item, rank: getRank(item.notam, status), startDistanceMs: Math.abs(startAt - now) };
+    })
     .sort((first, second) => first.rank - second.rank || first.startDistanceMs - second.startDistanceMs)
     .map(({ item }) => item);
 }

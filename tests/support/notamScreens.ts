@@ -1,0 +1,45 @@
+import { screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+
+import type { NotamRecord } from '@/domain/notam/notamRecord';
+
+import { createLoadedRoute, type LoadedRoute } from './refreshFixtures';
+import { applyExternalChange, pressControl, renderApp } from './renderApp';
+
+const NOTAM_ID = /^[A-Z]\d{4}\/\d\d$/;
+
+/** Opens the route named "Home" from the Routes screen. */
+export async function openHomeRoute(): Promise<void> {
+  await pressControl(/^Home, /);
+  await screen.findByRole('button', { name: 'Route menu' });
+}
+
+/** Renders the app and opens a route over `listedIcaos` that has loaded `records`. */
+export async function renderOpenRoute(records: NotamRecord[], listedIcaos?: string[]): Promise<LoadedRoute> {
+  const loadedRoute = await createLoadedRoute(records, listedIcaos);
+  await renderApp(loadedRoute.context);
+  await openHomeRoute();
+  return loadedRoute;
+}
+
+/** Matches the accessible name of the card or compact row of `record`. */
+export function getRowName(record: NotamRecord, firstDetail = ''): RegExp {
+  return new RegExp(`${record.location} ${record.number}, ${firstDetail}`);
+}
+
+/** Sorted, because the list recycles its rows and their order in the tree is arbitrary. */
+export function getListedIds(): string[] {
+  return screen
+    .queryAllByText(NOTAM_ID)
+    .map((element) => element.props.children)
+    .sort();
+}
+
+/** On iOS the action runs once the native modal reports its dismissal, which Jest's Modal never does. */
+export async function chooseMenuAction(title: string): Promise<void> {
+  await pressControl('Route menu');
+  await pressControl(title);
+  await applyExternalChange(() =>
+    screen.UNSAFE_queryAllByType(Modal).forEach(({ props }) => props.onDismiss?.()),
+  );
+}
