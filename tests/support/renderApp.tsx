@@ -9,11 +9,18 @@ interface RenderAppOptions {
   hasGoogleMapsApiKey?: boolean;
 }
 
+/** Refresh progress changes outside the test's own `act` calls. */
+function wrapProgressInAct({ refreshStore }: TestContext): void {
+  const { subscribe } = refreshStore;
+  refreshStore.subscribe = (listener) => subscribe((...states) => act(() => listener(...states)));
+}
+
 /** Renders the whole app, with the phone's components, and waits for its first screen. */
 export async function renderApp(
   context: TestContext,
   { hasGoogleMapsApiKey = true }: RenderAppOptions = {},
 ): Promise<void> {
+  wrapProgressInAct(context);
   render(
     <App
       getServiceContext={async () => context}
