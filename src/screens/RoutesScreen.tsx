@@ -1,8 +1,6 @@
-import { uniqBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { BriefingStatus } from '@/components/briefing/BriefingStatus';
 import { QuickLookup } from '@/components/locations/QuickLookup';
 import { RouteList } from '@/components/routes/RouteList';
 import { ScreenShortcuts } from '@/components/routes/ScreenShortcuts';
@@ -12,16 +10,12 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { formatUtcDate, formatUtcTime, formatUtcWeekday } from '@/domain/time/formatTime';
 import { useRouteSummaries } from '@/hooks/briefing/useRouteSummaries';
-import { useRefresh } from '@/hooks/refresh/useRefresh';
 import { useNow } from '@/hooks/useNow';
 import type { ScreenProps } from '@/navigation/screenParams';
 
 export function RoutesScreen({ navigation }: ScreenProps<'Routes'>): ReactNode {
   const now = useNow();
   const summariesQuery = useRouteSummaries();
-  const { refreshRoutes } = useRefresh();
-  const routeLocations = summariesQuery.data?.flatMap((summary) => summary.locations) ?? [];
-  const locations = uniqBy(routeLocations, ({ code }) => code);
 
   function openNewRoute(): void {
     navigation.navigate('RouteForm');
@@ -46,9 +40,6 @@ export function RoutesScreen({ navigation }: ScreenProps<'Routes'>): ReactNode {
       <View className="gap-2 px-5 pb-3">
         <ScreenShortcuts />
         <QuickLookup />
-        {locations.length > 0 && (
-          <BriefingStatus locations={locations} onRetry={() => void refreshRoutes()} />
-        )}
       </View>
       <QueryState query={summariesQuery} subject="your routes">
         {(summaries) =>

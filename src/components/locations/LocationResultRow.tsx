@@ -7,9 +7,9 @@ import { Text } from '@/components/ui/Text';
 import { NATIONAL_LIST_NAMES } from '@/domain/airport/nationalLists';
 import type { NamedLocation } from '@/domain/location/location';
 
-function describeLocation({ kind, code, airport }: NamedLocation): string {
-  if (airport) return compact([airport.city, airport.countryCode]).join(', ');
-  if (kind === 'airport') return 'No longer in the airport database';
+function describeLocation({ code, airport }: NamedLocation): string {
+  if (airport) return uniq(compact([...airport.city.split(', '), airport.countryCode])).join(', ');
+
   return NATIONAL_LIST_NAMES.has(code) ? 'National list' : 'Flight information region';
 }
 

@@ -30,6 +30,7 @@ const BADGE_APPEARANCES: Record<RouteBadge['kind'], Omit<BadgeProps, 'label'>> =
 };
 
 const DRAG_DELAY_MS = 300;
+const NO_BREAK_SPACE = '\u00a0';
 
 function getAccessibilityLabel(
   route: Route,
@@ -84,7 +85,7 @@ export function RouteCard({ summary, isDragged, onDragStart, onOpenMenu }: Route
             </View>
             <View className="flex-row items-baseline gap-2">
               <Text variant="code" tone="secondary" className="flex-1 tracking-[-0.4px]">
-                {describeRoute(route)}
+                {describeRoute(route).replace(' nm', `${NO_BREAK_SPACE}nm`)}
               </Text>
               <Text variant="footnote" tone="secondary">
                 {status.countCaption}

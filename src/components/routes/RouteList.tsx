@@ -1,8 +1,10 @@
+import { uniqBy } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import { RefreshControl } from 'react-native-gesture-handler';
 
+import { BriefingStatus } from '@/components/briefing/BriefingStatus';
 import { SourceNote } from '@/components/briefing/SourceNote';
 import { playHaptic } from '@/components/ui/haptics';
 import { useListPadding } from '@/components/ui/Screen';
@@ -17,7 +19,24 @@ import { RouteCard } from './RouteCard';
 import { RouteOptionsSheet } from './RouteOptionsSheet';
 
 /** Exceeds the distance at which scrolling, pulling and swiping begin, so the drag gesture yields to them. */
-const DRAG_ACTIVATION_DISTANCE = 20;
+const IDLE_ACTIVATION_DISTANCE = 20;
+/** After the long press, the card follows the first movement. */
+const DRAGGING_ACTIVATION_DISTANCE = 1;
+
+function OverallStatus({ summaries }: { summaries: RouteSummary[] }): ReactNode {
+  const { refreshRoutes } = useRefresh();
+  const locations = uniqBy(
+    summaries.flatMap((summary) => summary.locations),
+    ({ code }) => code,
+  );
+  return (
+    // The gap before the empty view exists only while there is a status to show.
+    <View className="gap-3">
+      <BriefingStatus locations={locations} onRetry={() => void refreshRoutes()} />
+      <View />
+    </View>
+  );
+}
 
 export function RouteList({ summaries }: { summaries: RouteSummary[] }): ReactNode {
   const { colors } = useTheme();
@@ -61,11 +80,10 @@ export function RouteList({ summaries }: { summaries: RouteSummary[] }): ReactNo
   return (
     <>
       <DraggableFlatList
-        testID="route-list"
         data={orderedSummaries}
         keyExtractor={({ route }) => route.id}
         renderItem={renderRoute}
-        activationDistance={DRAG_ACTIVATION_DISTANCE}
+        activationDistance={isDragging ? DRAGGING_ACTIVATION_DISTANCE : IDLE_ACTIVATION_DISTANCE}
         onDragBegin={() => {
           playHaptic('selection');
           setIsDragging(true);
@@ -74,6 +92,7 @@ export function RouteList({ summaries }: { summaries: RouteSummary[] }): ReactNo
         containerStyle={{ flex: 1 }}
         style={{ height: '100%' }}
         contentContainerStyle={listPadding}
+        ListHeaderComponent={<OverallStatus summaries={summaries} />}
         ListFooterComponent={SourceNote}
         refreshControl={
           // The progress row above the list shows the refresh, which can take a minute.

@@ -6,4 +6,9 @@ export const NATIONAL_LIST_NAMES: ReadonlyMap<string, string> = new Map([
   ['LFXX', 'France national notices'],
   ['EDXX', 'Germany national notices'],
   ['CXXX', 'Canada national notices'],
+  ['LIXX', 'Italy national notices'],
+  ['LGXX', 'Greece national notices'],
+  ['UUUU', 'Russia national notices'],
+  ['SAXX', 'Argentina national notices'],
+  ['FAXX', 'South Africa national notices'],
 ]);

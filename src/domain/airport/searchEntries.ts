@@ -1,3 +1,5 @@
+import { unionBy } from 'es-toolkit';
+
 import type { LocationId, NamedLocation } from '@/domain/location/location';
 import { normalizeSearchText } from '@/domain/text/normalizeSearchText';
 
@@ -43,10 +45,11 @@ function createFirEntry({ code, name }: NamedLocation): SearchEntry {
 }
 
 export function createSearchEntries({ airports, firs }: AirportDatabase): SearchEntry[] {
-  const firLocations = [
-    ...firs.map((fir) => createFirLocation(fir.id, fir.name)),
-    ...[...NATIONAL_LIST_NAMES.keys()].map((code) => createFirLocation(code, undefined)),
-  ];
+  const firLocations = unionBy(
+    firs.map((fir) => createFirLocation(fir.id, fir.name)),
+    [...NATIONAL_LIST_NAMES.keys()].map((code) => createFirLocation(code, undefined)),
+    ({ code }) => code,
+  );
   return [...airports.map(createAirportEntry), ...firLocations.map(createFirEntry)];
 }
 

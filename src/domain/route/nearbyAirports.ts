@@ -64,8 +64,8 @@ export function selectNearbyAirports(
   return { icaos, cap: describeOmission(candidatesByDistance) };
 }
 
-/** Example: `50 nearest of 173, out to 52 nm`. The reach is rounded down, so it is never overstated. */
+/** Example: `50 nearest of 173, out to 52 nm`. */
 export function formatNearbyCap({ totalCount, reachNm }: NearbyCap): string {
-  const reach = reachNm < 1 ? 'less than 1' : Math.floor(reachNm);
+  const reach = reachNm < 1 ? 'less than 1' : Math.round(reachNm);
   return `${MAX_NEARBY_AIRPORT_COUNT} nearest of ${formatInteger(totalCount)}, out to ${reach} nm`;
 }

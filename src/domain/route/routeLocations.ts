@@ -35,12 +35,14 @@ export function getNamedIcaos(geometry: RouteGeometry): string[] {
 export function getRouteLocations(
   route: Pick<Route, 'geometry' | 'airportIcaos' | 'firIds'>,
 ): RouteLocation[] {
-  const rolesByIcao = new Map(getNamedAirports(route.geometry).map(({ code, role }) => [code, role]));
+  const namedAirports = getNamedAirports(route.geometry);
+  const getRole = (icao: string): LocationRole =>
+    namedAirports.find(({ code }) => code === icao)?.role ?? 'nearby';
   return [
     ...route.airportIcaos.map((code): RouteLocation => ({
       kind: 'airport',
       code,
-      role: rolesByIcao.get(code) ?? 'nearby',
+      role: getRole(code),
     })),
     ...route.firIds.map((code): RouteLocation => ({ kind: 'fir', code, role: 'fir' })),
   ];

@@ -47,14 +47,10 @@ const flightPathSchema = z
     path: ['arrivalIcao'],
     error: 'Arrival must differ from departure',
   })
-  .refine(
-    ({ departureIcao, arrivalIcao, alternateIcaos }) =>
-      areDistinct([...uniq([departureIcao, arrivalIcao]), ...alternateIcaos]),
-    {
-      path: ['alternateIcaos'],
-      error: 'An alternate must differ from the other airports of the route',
-    },
-  );
+  .refine(({ arrivalIcao, alternateIcaos }) => !alternateIcaos.includes(arrivalIcao), {
+    path: ['alternateIcaos'],
+    error: 'An alternate must differ from the arrival',
+  });
 
 const airportRadiusSchema = z.object({
   type: z.literal('airportRadius'),

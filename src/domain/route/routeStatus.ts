@@ -69,7 +69,7 @@ function getFreshnessBadges(
 }
 
 export function getRouteStatus(summary: RouteSummary, conditions: StatusConditions): RouteStatus {
-  const { newCount, closureCount, locations } = summary;
+  const { route, newCount, closureCount, locations } = summary;
   const badges = compact<RouteBadge | null>([
     newCount > 0 ? { kind: 'new', label: `${formatInteger(newCount)} new` } : null,
     closureCount > 0 ? { kind: 'closure', label: formatCount(closureCount, 'closure') } : null,
@@ -78,7 +78,10 @@ export function getRouteStatus(summary: RouteSummary, conditions: StatusConditio
   const oldestFetchTime = getOldestFetchTime(locations);
   return {
     ...describeCount(summary, conditions.progress !== null),
-    badges: badges.length > 0 ? badges : [{ kind: 'unchanged', label: 'Nothing new' }],
+    badges:
+      badges.length > 0
+        ? badges
+        : [{ kind: 'unchanged', label: route.lastViewedAt === null ? 'Not read yet' : 'Nothing new' }],
     ageLabel: oldestFetchTime === null ? null : formatAge(oldestFetchTime, conditions.now),
   };
 }

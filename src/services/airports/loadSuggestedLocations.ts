@@ -21,8 +21,10 @@ export async function loadSuggestedLocations(
     ...icaos.slice(0, MAX_SUGGESTED_AIRPORT_COUNT).map((code): LocationId => ({ kind: 'airport', code })),
     ...[...NATIONAL_LIST_NAMES.keys()].map((code): LocationId => ({ kind: 'fir', code })),
   ];
-  return loadNamedLocations(
+  const locations = await loadNamedLocations(
     context,
     ids.filter(({ kind }) => kinds.includes(kind)),
   );
+  // An airport that has left the database has no position, so a new route cannot use it.
+  return locations.filter(({ kind, airport }) => kind === 'fir' || airport !== null);
 }

@@ -52,7 +52,16 @@ export function reverseRoute(context: ServiceContext, routeId: string): Promise<
       throw new TypeError(`geometry.type must be "flightpath", received "${route.geometry.type}"`);
     }
     const { departureIcao, arrivalIcao } = route.geometry;
-    const geometry = { ...route.geometry, departureIcao: arrivalIcao, arrivalIcao: departureIcao };
+    // An alternate that means a return to the departure keeps that meaning.
+    const alternateIcaos = route.geometry.alternateIcaos.map((icao) =>
+      icao === departureIcao ? arrivalIcao : icao,
+    );
+    const geometry = {
+      ...route.geometry,
+      departureIcao: arrivalIcao,
+      arrivalIcao: departureIcao,
+      alternateIcaos,
+    };
     const name = await getReversedName(context, route.name, route.geometry);
     return resolveDraft(context, { ...route, name, geometry, removedFirIds: [] }, route);
   });

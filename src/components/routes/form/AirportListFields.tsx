@@ -37,7 +37,7 @@ export function AirportListFields({ form }: { form: RouteFormState }): ReactNode
         <InputRow
           icon="clipboard-outline"
           label="Paste codes"
-          placeholder="EGLL, ZRH, JFK"
+          placeholder="e.g. EGLL, ZRH, JFK"
           autoCapitalize="characters"
           submitBehavior="submit"
           value={values.codesText}

@@ -5,7 +5,7 @@ import { MAX_RADIUS_NM, MIN_RADIUS_NM } from '@/domain/route/routeSchema';
 import type { RouteFormState } from '@/hooks/routes/useRouteForm';
 
 import { AirportPickerRow } from './AirportPickerRow';
-import { DistanceRow } from './InputRow';
+import { DistanceRow } from './DistanceRow';
 import { NameRow } from './NameRow';
 
 export function AirportRadiusFields({ form }: { form: RouteFormState }): ReactNode {

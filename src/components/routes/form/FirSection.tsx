@@ -44,6 +44,11 @@ export function FirSection({ form }: { form: RouteFormState }): ReactNode {
         ))}
         <Chip label="Add FIR" icon="add" onPress={() => setIsPickerVisible(true)} />
       </ChipGroup>
+      {firs.length > 0 && (
+        <Text variant="footnote" tone="secondary" aria-hidden>
+          {firs.map(({ name }) => name).join(', ')}
+        </Text>
+      )}
       {hasRemovedFirs && (
         <Banner
           tone="secondary"

@@ -6,7 +6,7 @@ import { DEFAULT_CORRIDOR_NM } from '@/domain/route/routeSchema';
 import type { RouteFormState } from '@/hooks/routes/useRouteForm';
 
 import { AirportPickerRow } from './AirportPickerRow';
-import { DistanceRow } from './InputRow';
+import { DistanceRow } from './DistanceRow';
 import { NameRow } from './NameRow';
 
 export function FlightPathFields({ form }: { form: RouteFormState }): ReactNode {
@@ -40,7 +40,7 @@ export function FlightPathFields({ form }: { form: RouteFormState }): ReactNode 
       />
       <DistanceRow
         label="Corridor"
-        hint="Each side of the track"
+        hint="Each side"
         placeholder={String(DEFAULT_CORRIDOR_NM)}
         value={values.corridorText}
         onChangeText={(corridorText) => updateValues({ corridorText })}

@@ -11,52 +11,26 @@ import { FieldRow } from './FieldRow';
 interface InputRowProps extends InputProps {
   icon: IconName;
   label: string;
-  /** A line below the label. */
-  hint?: string;
-  /** A unit after the value. */
-  suffix?: string;
-  errorMessage?: string;
+  errorMessage: string | undefined;
 }
 
-export function InputRow({
-  icon,
-  label,
-  hint,
-  suffix,
-  errorMessage,
-  ...inputProps
-}: InputRowProps): ReactNode {
+/** Laid out like `Row`, with the input in place of the title. */
+export function InputRow({ icon, label, errorMessage, ...inputProps }: InputRowProps): ReactNode {
   return (
     <FieldRow errorMessage={errorMessage}>
-      <View className="min-h-[58px] flex-row items-center gap-3 py-1.5">
+      <View className="min-h-[58px] flex-row items-center gap-3">
         <IconTile icon={icon} isDestructive={Boolean(errorMessage)} />
-        <View aria-hidden className="shrink">
-          <Text variant="label">{label}</Text>
-          {hint !== undefined && (
+        <View className="flex-1 pb-2.5">
+          <View className="flex-row">
+            <Input accessibilityLabel={label} returnKeyType="done" {...inputProps} />
+          </View>
+          <View pointerEvents="none" aria-hidden className="-mt-3">
             <Text variant="caption" tone="secondary">
-              {hint}
+              {label}
             </Text>
-          )}
-        </View>
-        <View className="min-w-24 flex-1 flex-row items-center gap-1.5">
-          <Input
-            accessibilityLabel={label}
-            accessibilityHint={hint}
-            returnKeyType="done"
-            style={{ textAlign: 'right' }}
-            {...inputProps}
-          />
-          {suffix !== undefined && (
-            <Text variant="caption" tone="secondary">
-              {suffix}
-            </Text>
-          )}
+          </View>
         </View>
       </View>
     </FieldRow>
   );
-}
-
-export function DistanceRow(props: Omit<InputRowProps, 'icon' | 'suffix'>): ReactNode {
-  return <InputRow icon="resize" suffix="nm" inputMode="decimal" selectTextOnFocus {...props} />;
 }

@@ -8,9 +8,8 @@ export function NameRow({ form }: { form: RouteFormState }): ReactNode {
   return (
     <InputRow
       icon="text"
-      label="Name"
-      accessibilityLabel="Route name"
-      placeholder="Route name"
+      label="Route name"
+      placeholder={form.values.name === null ? 'Automatic, or type your own' : undefined}
       autoCapitalize="words"
       selectTextOnFocus={form.values.name === null}
       value={form.draft.name}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { AccessibilityInfo, Keyboard, type ScrollView } from 'react-native';
 
+import { NearbyCapNotice } from '@/components/routes/NearbyCapNotice';
 import { Button } from '@/components/ui/Button';
 import { playHaptic } from '@/components/ui/haptics';
 import { Footer, ScrollContent } from '@/components/ui/Screen';
@@ -31,6 +32,7 @@ export function RouteForm({ drawing, ...source }: RouteFormProps): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const form = useRouteForm(source);
   const { values, coverageQuery, updateValues } = form;
+  const isFlightPath = values.type === 'flightpath';
 
   const applyDrawing = useEffectEvent((geometry: MapAreaGeometry) => updateValues({ drawing: geometry }));
   useEffect(() => {
@@ -57,17 +59,28 @@ export function RouteForm({ drawing, ...source }: RouteFormProps): ReactNode {
     AccessibilityInfo.announceForAccessibility('Route not saved. Check the marked fields.');
   }
 
+  // It follows the field that causes it, so the cap is seen without scrolling.
+  const capNotice = (
+    <NearbyCapNotice
+      cap={coverageQuery.data?.cap ?? null}
+      addedAirportIcaos={form.draft.addedAirportIcaos}
+      onChange={(addedAirportIcaos) => updateValues({ addedAirportIcaos })}
+    />
+  );
+
   return (
     <>
       <ScrollContent ref={scrollRef}>
         <RouteTypeSelector value={values.type} onChange={selectType} />
-        {values.type === 'flightpath' && <FlightPathFields form={form} />}
+        {isFlightPath && <FlightPathFields form={form} />}
         {values.type === 'airportRadius' && <AirportRadiusFields form={form} />}
         {values.type === 'airportList' && <AirportListFields form={form} />}
         {values.type === 'mapArea' && <MapAreaFields form={form} onDraw={openDrawArea} />}
+        {!isFlightPath && capNotice}
         {coverageQuery.data && <CoveragePreview coverage={coverageQuery.data} />}
         <FirSection form={form} />
-        {values.type === 'flightpath' && <AlternateFields form={form} />}
+        {isFlightPath && <AlternateFields form={form} />}
+        {isFlightPath && capNotice}
         <NearbyAirportSection form={form} />
         <NotifyField form={form} />
       </ScrollContent>

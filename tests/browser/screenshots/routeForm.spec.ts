@@ -1,0 +1,64 @@
+import { captureScreen, clickButton, openApp, test } from '@tests/browser/fixtures';
+import { chooseLocation, fillField, openRouteForm } from '@tests/browser/routeActions';
+
+const PARAMETERS = { now: '2027-03-01T09:00:00Z', panel: 'hidden' };
+
+test('flight path form', async ({ page }) => {
+  await openApp(page, { ...PARAMETERS, permission: 'denied' });
+  await openRouteForm(page);
+  await captureScreen(page, 'route-form-empty');
+
+  await fillField(page, 'Corridor', '0');
+  await clickButton(page, 'Save route');
+  await page.getByText('Choose a departure airport').waitFor();
+  await captureScreen(page, 'route-form-invalid');
+
+  await fillField(page, 'Corridor', '25');
+  await chooseLocation(page, 'Departure', 'EGLL');
+  await chooseLocation(page, 'Arrival', 'LSZH');
+  await page.getByRole('button', { name: /^Remove LSAS/ }).waitFor();
+  await captureScreen(page, 'route-form', { isFullScreen: true });
+
+  await chooseLocation(page, 'Add alternate', 'LFSB');
+  await clickButton(page, /^Remove LFFF/);
+  await page.getByRole('switch', { name: 'Notify on new NOTAMs' }).click();
+  await page.getByRole('button', { name: 'Turn on' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'route-form-denied');
+
+  await page.getByRole('switch', { name: 'Airports along the route' }).click();
+  await page.getByText(/^50 nearest of/).waitFor();
+  await captureScreen(page, 'route-form-en-route');
+});
+
+test('radius and list forms', async ({ page }) => {
+  await openApp(page, PARAMETERS);
+  await openRouteForm(page, 'Airport + radius');
+  await chooseLocation(page, 'Airport', 'EDDF');
+  await fillField(page, 'Radius', '100');
+  await page.getByText(/^50 nearest of/).waitFor();
+  await captureScreen(page, 'route-form-radius');
+
+  await page.getByRole('checkbox', { name: /^EDDK/ }).click();
+  await page.getByRole('switch', { name: 'Notify on new NOTAMs' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'route-form-radius-airports');
+
+  await page.getByRole('radio', { name: 'Airport list' }).click();
+  await fillField(page, 'Paste codes', 'egll, LSZH; cdg QQQQ');
+  await clickButton(page, 'Add to list');
+  await page.getByText('No airport found for QQQQ.').waitFor();
+  await captureScreen(page, 'route-form-list', { isFullScreen: true });
+});
+
+test('map area form', async ({ page }) => {
+  await openApp(page, PARAMETERS);
+  await page.evaluate(() => clearwayDev.addSampleRoutes(['Alpine tour']));
+  await clickButton(page, 'Options for Alpine tour');
+  await clickButton(page, 'Edit route');
+  await page.getByRole('button', { name: /^Remove LSAS/ }).waitFor();
+  await captureScreen(page, 'route-form-map-area');
+
+  await fillField(page, 'Route name', 'Alpine tour, day 2');
+  await clickButton(page, 'Close');
+  await page.getByText('Discard changes?').waitFor();
+  await captureScreen(page, 'route-form-discard');
+});
