@@ -4,9 +4,9 @@ import { type ColorScheme, GRADIENTS } from './tokens';
 
 const DARK_MAP_COLORS = {
   water: '#0b0f1e',
-  land: '#1a2136',
-  border: '#323c57',
-  road: '#242d46',
+  land: '#1c2440',
+  border: '#303a5c',
+  road: '#262f50',
   aerodrome: '#2b2a52',
   placeName: '#8793aa',
   fir: 'rgba(148, 140, 220, 0.22)',

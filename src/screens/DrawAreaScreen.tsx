@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -50,14 +50,11 @@ export function DrawAreaScreen({ navigation, route: { params } }: ScreenProps<'D
   const geometry: MapAreaGeometry = { type: 'mapArea', pathCoords: path, radiusNm: radius.value };
   const coverageQuery = useDrawingCoverage(geometry, addedAirports.value);
   const coverage = coverageQuery.data;
+  // The corridor of a long line can take longer to compute than one step of the slider.
+  const bufferNm = useDeferredValue(radius.value);
   const scene = useMemo(
-    () =>
-      buildCoverageScene(
-        { paths: [path], bufferNm: radius.value },
-        coverage?.airports ?? [],
-        coverage?.firIds ?? [],
-      ),
-    [path, radius.value, coverage],
+    () => buildCoverageScene({ paths: [path], bufferNm }, coverage?.airports ?? [], coverage?.firIds ?? []),
+    [path, bufferNm, coverage],
   );
   const homeExtent = useHomeExtent();
   const camera = useMapCamera({

@@ -1,5 +1,6 @@
 import 'leaflet/dist/leaflet.css';
 
+import { type LatLngExpression, Map as LeafletMap } from 'leaflet';
 import { type ReactNode, useEffect } from 'react';
 import { MapContainer, useMapEvents } from 'react-leaflet';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -13,6 +14,13 @@ import { LandLayer } from './LandLayer';
 import { convertToLatLng } from './leafletGeometry';
 
 const CONTAINER_STYLE = { position: 'absolute', inset: 0, background: 'none', outline: 'none' } as const;
+
+// Leaflet rounds each vertex to a whole pixel, which makes small circles jagged.
+LeafletMap.include({
+  latLngToLayerPoint(this: LeafletMap, latLng: LatLngExpression) {
+    return this.project(latLng).subtract(this.getPixelOrigin());
+  },
+});
 
 function MapContent(props: MapCanvasProps): ReactNode {
   const { target, viewport, overlays, onViewportChange, onMapPress, onMarkerPress } = props;

@@ -16,7 +16,13 @@ import { Cluster, Disc } from './NotamMarkerView';
 import { getAreaStyle } from './shapeStyle';
 
 function AreaSample({ precision }: Pick<AreaShape, 'precision'>): ReactNode {
-  const area = { severity: 'critical', precision, isInEffect: true, isSelected: false } as const;
+  const area = {
+    severity: 'critical',
+    precision,
+    isInEffect: true,
+    isLarge: false,
+    isSelected: false,
+  } as const;
   const { strokeColor, strokeWidth, fillColor } = getAreaStyle(area, useTheme().scheme);
   return (
     <View

@@ -52,10 +52,10 @@ export function Cluster({ notamCount, severity, isSelected }: ClusterProps): Rea
   return (
     <Disc
       size={coreSize + 14}
-      color={applyOpacity(MARKER_COLORS.brand, 0.16)}
+      color={applyOpacity(MARKER_COLORS.brand, 0.2)}
       className={getHaloClasses(isSelected)}
     >
-      <Disc size={coreSize + 7} color={applyOpacity(MARKER_COLORS.brand, 0.34)}>
+      <Disc size={coreSize + 7} color={applyOpacity(MARKER_COLORS.brand, 0.42)}>
         <Disc size={coreSize} color={MARKER_COLORS.brand} className="border-[1.5px] border-inverse">
           <MarkerText>{formatMarkerCount(notamCount)}</MarkerText>
         </Disc>

@@ -2,7 +2,7 @@ import { memo, type ReactNode, useMemo } from 'react';
 
 import type { Airport } from '@/domain/airport/airport';
 import { describePlacement, getPlacement, isDrawable } from '@/domain/map/placement';
-import { buildScene, getNotamExtent } from '@/domain/map/scene';
+import { buildNotamScene, getNotamExtent } from '@/domain/map/scene';
 import type { Notam } from '@/domain/notam/notam';
 
 import { PreviewMap } from './PreviewMap';
@@ -20,16 +20,7 @@ export const NotamPreviewMap = memo(function NotamPreviewMap({
   notam,
   airport,
 }: NotamPreviewMapProps): ReactNode {
-  const scene = useMemo(
-    () =>
-      buildScene({
-        notams: [{ notam, airportCode: airport?.icao ?? null }],
-        airports: airport ? [{ airport }] : [],
-        routeShape: null,
-        firIds: notam.firId ? [notam.firId] : [],
-      }),
-    [notam, airport],
-  );
+  const scene = useMemo(() => buildNotamScene(notam, airport), [notam, airport]);
   const extent = useMemo(() => getNotamExtent(scene), [scene]);
   if (!isDrawable(getPlacement(notam, airport))) return null;
 

@@ -14,17 +14,18 @@ const AREA_STYLES: Record<
   { strokeWidth: number; strokeOpacity: number; fillOpacity: number }
 > = {
   exact: { strokeWidth: 1.5, strokeOpacity: 0.95, fillOpacity: 0.13 },
-  approximate: { strokeWidth: 1, strokeOpacity: 0.65, fillOpacity: 0.05 },
+  approximate: { strokeWidth: 1, strokeOpacity: 0.65, fillOpacity: 0.07 },
   unknown: { strokeWidth: 1, strokeOpacity: 0.65, fillOpacity: 0 },
 };
 
 /** Applied to the opacities of an area that is not in effect. */
 const INACTIVE_FACTORS = { stroke: 0.6, fill: 0.25 };
+const LARGE_FILL_FACTOR = 0.3;
 
-type AreaAppearance = Pick<AreaShape, 'severity' | 'precision' | 'isInEffect' | 'isSelected'>;
+type AreaAppearance = Pick<AreaShape, 'severity' | 'precision' | 'isInEffect' | 'isLarge' | 'isSelected'>;
 
 export function getAreaStyle(
-  { severity, precision, isInEffect, isSelected }: AreaAppearance,
+  { severity, precision, isInEffect, isLarge, isSelected }: AreaAppearance,
   scheme: ColorScheme,
 ): ShapeStyle {
   const { strokeWidth, strokeOpacity, fillOpacity } = AREA_STYLES[precision];
@@ -41,7 +42,7 @@ export function getAreaStyle(
   return {
     strokeColor: applyOpacity(color, strokeOpacity * factors.stroke),
     strokeWidth: isInEffect ? strokeWidth : 1,
-    fillColor: applyOpacity(color, fillOpacity * factors.fill),
+    fillColor: applyOpacity(color, fillOpacity * factors.fill * (isLarge ? LARGE_FILL_FACTOR : 1)),
     zIndex: 3,
   };
 }

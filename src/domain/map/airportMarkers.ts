@@ -13,11 +13,12 @@ import { createSquareBox, hasBoxOverlap, type WorldBox } from './worldBox';
 export const AIRPORT_MARKER_LAYOUT = { width: 84, height: 54, anchorY: 41 } as const;
 
 const MAX_LABEL_COUNT = 24;
+const MIN_ZOOM_FOR_MINOR_LABELS = 8.5;
 const NOTAM_MARKER_HALF_SIZE_PX = 14;
 
 export interface AirportSelection {
   labelled: SceneAirport[];
-  /** Airports in view whose label would collide with another. Their NOTAMs become ordinary markers. */
+  /** Airports in view without a label, mostly because it would collide. Their NOTAMs become ordinary markers. */
   unlabelled: SceneAirport[];
 }
 
@@ -39,7 +40,9 @@ export function selectAirports(airports: readonly SceneAirport[], viewport: View
 
   for (const airport of airports.filter(({ box }) => hasBoxOverlap(box, cullingBox))) {
     const labelBox = getAirportMarkerBox(airport.box, unitsPerPixel);
-    if (labelBoxes.length < MAX_LABEL_COUNT && !labelBoxes.some((box) => hasBoxOverlap(box, labelBox))) {
+    const isEligible =
+      labelBoxes.length < MAX_LABEL_COUNT && (!airport.isMinor || viewport.zoom >= MIN_ZOOM_FOR_MINOR_LABELS);
+    if (isEligible && !labelBoxes.some((box) => hasBoxOverlap(box, labelBox))) {
       labelBoxes.push(labelBox);
       selection.labelled.push(airport);
     } else {

@@ -17,9 +17,10 @@ export interface AreaSelection {
 }
 
 /** The size on screen from which an area is drawn. Less severe areas wait for a closer zoom. */
-const MIN_SIZE_PX: Record<Severity, number> = { critical: 26, caution: 40, information: 64 };
+const MIN_SIZE_PX: Record<Severity, number> = { critical: 20, caution: 30, information: 56 };
 /** A Q-line circle overstates its area, so it must be this much larger than a true shape. */
-const CIRCLE_SIZE_FACTOR = 1.75;
+const CIRCLE_SIZE_FACTOR = 2.2;
+const LARGE_SIZE_PX = 240;
 
 /** A shape keeps its `points` between frames, so the view does not send them to the native map again. */
 const outlineCache = new WeakMap<Area, Position[]>();
@@ -41,7 +42,11 @@ function isLargeEnough({ notam, box, precision }: AreaFeature, unitsPerPixel: nu
   return 2 * Math.max(box.halfWidth, box.halfHeight) >= minSizePx * unitsPerPixel;
 }
 
-function createAreaShape(id: string, { notam, area, precision }: AreaFeature): AreaShape {
+function createAreaShape(
+  id: string,
+  { notam, area, precision, box }: AreaFeature,
+  unitsPerPixel: number,
+): AreaShape {
   return {
     type: 'area',
     id,
@@ -49,6 +54,7 @@ function createAreaShape(id: string, { notam, area, precision }: AreaFeature): A
     notams: [],
     severity: notam.severity,
     precision,
+    isLarge: 2 * Math.min(box.halfWidth, box.halfHeight) > LARGE_SIZE_PX * unitsPerPixel,
     isInEffect: false,
     isSelected: false,
   };
@@ -81,7 +87,7 @@ export function selectAreaShapes(areas: readonly AreaFeature[], options: FrameOp
       remainder.push(feature);
       continue;
     }
-    const shape = shapesById.get(id) ?? createAreaShape(id, feature);
+    const shape = shapesById.get(id) ?? createAreaShape(id, feature, unitsPerPixel);
     shape.notams.push(feature.notam);
     shape.isInEffect ||= isInEffect(feature.notam);
     shape.isSelected ||= feature.notam.key === selectedKey;

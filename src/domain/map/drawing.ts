@@ -1,10 +1,10 @@
-import { ramerDouglasPeuckerD } from 'clipper2-ts';
 import { minBy, range, round } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { Position } from '@/domain/geo/sphere';
 import { MAX_RADIUS_NM, MIN_RADIUS_NM, radiusSchema, routeNameSchema } from '@/domain/route/routeSchema';
 
+import { simplifyLine } from './simplifyLine';
 import { convertToPosition, type ScreenPoint, TILE_SIZE, type Viewport } from './viewport';
 
 /** A finger that stays within this distance has tapped. */
@@ -37,7 +37,7 @@ export function findRadiusStepIndex(radiusNm: number): number {
 }
 
 function simplifyStroke(stroke: ScreenPoint[], tolerancePx: number): ScreenPoint[] {
-  const points = ramerDouglasPeuckerD(stroke, tolerancePx);
+  const points = simplifyLine(stroke, tolerancePx);
   return points.length > MAX_STROKE_POINT_COUNT ? simplifyStroke(stroke, tolerancePx * 1.5) : points;
 }
 

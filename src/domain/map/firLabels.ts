@@ -11,14 +11,14 @@ import { createSquareBox, hasBoxOverlap, isInsideRing, type WorldBox } from './w
 export const FIR_LABEL_SIZE = { width: 44, height: 18 } as const;
 
 const MAX_CANDIDATE_COUNT = 160;
-const EDGE_MARGIN_PX = 28;
+/** The share of each dimension in which labels are placed. Floating controls cover the edges. */
+const USABLE_SHARE = 0.68;
 const MARKER_HALF_SIZE_PX = 17;
 
 /** Label boxes on a grid that is fixed to the world, so that a small pan moves few labels. */
 function getCandidateBoxes(viewport: Viewport): WorldBox[] {
-  const view = getVisibleBox(viewport, -EDGE_MARGIN_PX);
-  if (view.halfWidth <= 0 || view.halfHeight <= 0) return [];
-
+  const { width, height } = viewport;
+  const view = getVisibleBox({ ...viewport, width: width * USABLE_SHARE, height: height * USABLE_SHARE });
   const unitsPerPixel = getUnitsPerPixel(viewport.zoom);
   const minSpacing = Math.sqrt((4 * view.halfWidth * view.halfHeight) / MAX_CANDIDATE_COUNT);
   const spacing = 2 ** Math.max(0, Math.ceil(Math.log2(minSpacing)));

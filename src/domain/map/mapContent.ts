@@ -77,16 +77,19 @@ export function buildBriefingScene(
   locations: BriefingLocation[],
   route: Route | null,
 ): Scene {
+  const locationsWithEntries = new Set(entries.map(({ item }) => item.location));
+  const airports = locations.flatMap((location) => {
+    const isPrimary = route !== null && location.role !== 'nearby';
+    const isNeverLoaded = location.fetchedAt === null;
+    const isMinor = !isPrimary && !isNeverLoaded && !locationsWithEntries.has(location);
+    return location.airport ? { airport: location.airport, isPrimary, isMinor, isNeverLoaded } : [];
+  });
   return buildScene({
     notams: entries.map(({ item }) => ({
       notam: item.notam,
       airportCode: item.location.airport?.icao ?? null,
     })),
-    airports: locations.flatMap(({ airport, role, fetchedAt }) =>
-      airport
-        ? { airport, isPrimary: route !== null && role !== 'nearby', isNeverLoaded: fetchedAt === null }
-        : [],
-    ),
+    airports,
     routeShape: route?.shape ?? null,
     firIds: locations.filter(({ kind }) => kind === 'fir').map(({ code }) => code),
   });

@@ -38,15 +38,20 @@ const MAX_PAGED_CLUSTER_SIZE = 5;
 function getVisiblePoints(features: readonly NotamFeature[], viewport: Viewport): NotamPoint[] {
   const cullingBox = getCullingBox(viewport);
   const view = getVisibleBox(viewport);
+  const [left, right] = [view.x - view.halfWidth, view.x + view.halfWidth];
+  const [top, bottom] = [view.y - view.halfHeight, view.y + view.halfHeight];
   const points: NotamPoint[] = [];
   for (const { notam, box } of features) {
-    if (!hasBoxOverlap(box, cullingBox)) continue;
-    const point = { notam, x: getNearestX(box.x, view.x), y: box.y };
-    if (box.halfWidth > 0 && hasBoxOverlap(box, view)) {
-      point.x = clamp(point.x, view.x - view.halfWidth, view.x + view.halfWidth);
-      point.y = clamp(point.y, view.y - view.halfHeight, view.y + view.halfHeight);
+    const x = getNearestX(box.x, view.x);
+    const { y } = box;
+    if (x >= left && x <= right && y >= top && y <= bottom) {
+      points.push({ notam, x, y });
+    } else if (hasBoxOverlap(box, cullingBox)) {
+      const point = hasBoxOverlap(box, view)
+        ? { x: clamp(x, left, right), y: clamp(y, top, bottom) }
+        : { x, y };
+      points.push({ notam, ...point });
     }
-    points.push(point);
   }
   return points;
 }

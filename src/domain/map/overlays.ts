@@ -30,6 +30,8 @@ export interface AreaShape extends BaseShape {
   severity: Severity;
   precision: AreaPrecision;
   isInEffect: boolean;
+  /** Covers much of the view, where overlapping fills would hide the base map. */
+  isLarge: boolean;
   isSelected: boolean;
 }
 

@@ -23,6 +23,8 @@ export interface AirportInput {
   airport: Airport;
   /** Keeps its label when labels collide, as a departure or an arrival does. */
   isPrimary?: boolean;
+  /** Has nothing to report, so it stays a dot until a close zoom. */
+  isMinor?: boolean;
   isNeverLoaded?: boolean;
 }
 
@@ -40,6 +42,7 @@ export interface SceneInput {
   airports: AirportInput[];
   routeShape: RouteShape | null;
   firIds: readonly string[];
+  includesWideAreas?: boolean;
 }
 
 /** The projected content of a map, which does not depend on the viewport or the time. */
@@ -48,7 +51,7 @@ export interface Scene {
   points: NotamFeature[];
   /** In order of label priority. */
   airports: SceneAirport[];
-  /** NOTAMs without a position, and FIR-wide ones, of which at most a part is drawn. */
+  /** NOTAMs without a position, and FIR-wide and wide-area ones, of which at most a part is drawn. */
   undrawnNotams: Notam[];
   routeShapes: MapShape[];
   firIds: ReadonlySet<string>;
@@ -58,32 +61,58 @@ function getPointBox(position: Position): WorldBox {
   return createSquareBox(projectPosition(position), 0);
 }
 
-export function buildScene(input: SceneInput): Scene {
-  const airports = sortBy(input.airports, [
+function sortByLabelPriority(airports: SceneAirport[]): SceneAirport[] {
+  return sortBy(airports, [
     ({ isPrimary, airport }) => (isPrimary ? -1 : AIRPORT_SIZES.indexOf(airport.size)),
-  ]).map((entry): SceneAirport => ({ ...entry, box: getPointBox(entry.airport), notams: [], features: [] }));
+    ({ notams }) => -notams.length,
+  ]);
+}
+
+export function buildScene(input: SceneInput): Scene {
+  const airports = input.airports.map((entry): SceneAirport => ({
+    ...entry,
+    box: getPointBox(entry.airport),
+    notams: [],
+    features: [],
+  }));
   const airportsByCode = new Map(airports.map((entry) => [entry.airport.icao, entry]));
-  const scene: Scene = {
-    areas: [],
-    points: [],
-    airports,
-    undrawnNotams: [],
-    routeShapes: input.routeShape ? getRouteShapes(input.routeShape) : [],
-    firIds: new Set(input.firIds),
-  };
+  const areas: AreaFeature[] = [];
+  const points: NotamFeature[] = [];
+  const undrawnNotams: Notam[] = [];
 
   for (const { notam, airportCode } of input.notams) {
     const owner = airportCode === null ? undefined : airportsByCode.get(airportCode);
     const placement = getPlacement(notam, owner?.airport ?? null);
+    const { wideArea } = placement;
+    const placedAreas =
+      wideArea && input.includesWideAreas ? [...placement.areas, wideArea] : placement.areas;
     owner?.notams.push(notam);
     if (placement.isAtAirport) owner?.features.push({ notam, box: owner.box });
-    for (const { area, precision } of placement.areas) {
-      scene.areas.push({ notam, box: getAreaBox(area), area, precision });
-    }
-    for (const position of placement.points) scene.points.push({ notam, box: getPointBox(position) });
-    if (notam.isFirWide || !isDrawable(placement)) scene.undrawnNotams.push(notam);
+    for (const { area, precision } of placedAreas)
+      areas.push({ notam, box: getAreaBox(area), area, precision });
+    for (const position of placement.points) points.push({ notam, box: getPointBox(position) });
+    if (notam.isFirWide || wideArea || !isDrawable(placement)) undrawnNotams.push(notam);
   }
-  return scene;
+
+  return {
+    areas,
+    points,
+    airports: sortByLabelPriority(airports),
+    undrawnNotams,
+    routeShapes: input.routeShape ? getRouteShapes(input.routeShape) : [],
+    firIds: new Set(input.firIds),
+  };
+}
+
+/** The scene of one NOTAM's detail. */
+export function buildNotamScene(notam: Notam, airport: Airport | null): Scene {
+  return buildScene({
+    notams: [{ notam, airportCode: airport?.icao ?? null }],
+    airports: airport ? [{ airport }] : [],
+    routeShape: null,
+    firIds: notam.firId ? [notam.firId] : [],
+    includesWideAreas: true,
+  });
 }
 
 /** The scene of a route that is being edited. Airports at the ends of its legs keep their labels. */
