@@ -8,6 +8,9 @@ import { NotamSourceError, type SourceFailure } from '@/ports/notamSource';
 
 /** The largest real response is under 2 MB. */
 export const MAX_RESPONSE_BYTES = 25_000_000;
+/** A request after this much idle time can need a new connection, which delays its arrival at the server. */
+const CONNECTION_IDLE_MS = 5000;
+const NEW_CONNECTION_INTERVAL_FACTOR = 1.5;
 
 export interface HttpClientOptions {
   baseUrl: string;
@@ -68,6 +71,7 @@ export function createHttpClient(options: HttpClientOptions, network: NetworkSta
   const { baseUrl, requestIntervalMs, timeoutMs } = options;
   const axiosInstance = axios.create({ baseURL: baseUrl, responseType: 'text', validateStatus: null });
   const sendMutex = new Mutex();
+  let lastSentAt = -Infinity;
 
   async function assertOnline(description: string): Promise<void> {
     const isOnline = await network.isOnline().catch(() => true);
@@ -77,7 +81,9 @@ export function createHttpClient(options: HttpClientOptions, network: NetworkSta
   /** Each interval starts when a request is sent, so a late timer can never shorten the next interval. */
   async function waitForSendSlot(): Promise<void> {
     const releaseMutex = await sendMutex.acquire();
-    setTimeout(releaseMutex, requestIntervalMs);
+    const isNewConnection = Date.now() - lastSentAt > CONNECTION_IDLE_MS;
+    lastSentAt = Date.now();
+    setTimeout(releaseMutex, requestIntervalMs * (isNewConnection ? NEW_CONNECTION_INTERVAL_FACTOR : 1));
   }
 
   /** Axios ignores `maxContentLength` on XMLHttpRequest, the phone's transport, so progress events enforce it. */
