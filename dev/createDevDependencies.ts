@@ -41,9 +41,9 @@ export function createDevDependencies(platform: DevPlatform, config: AppConfig):
   const sampleSource = createFakeNotamSource(network, (sourceCode) =>
     createSampleFeatures(sourceCode, clock.getNow()).map(parseFeature),
   );
-  const notifier = isPreview
-    ? createFakeNotifier(clock, options.permission)
-    : createRecordingNotifier(platform.ports.notifier, clock);
+  const notifier = platform.ports.notifier
+    ? createRecordingNotifier(platform.ports.notifier, clock)
+    : createFakeNotifier(clock, options.permission);
 
   return {
     ports: {

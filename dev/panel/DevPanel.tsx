@@ -39,9 +39,7 @@ export function DevPanel(props: Omit<SectionProps, 'runAction'>): ReactNode {
       <Sheet
         isVisible={isVisible}
         title="Dev panel"
-        subtitle={
-          props.apiUrl ? `NOTAMs from ${props.apiUrl}` : 'These NOTAMs are invented samples. Not for flight.'
-        }
+        subtitle={props.apiUrl ? `NOTAMs from ${props.apiUrl}` : 'Invented sample NOTAMs. Not for flight.'}
         footer={result.banner && <Banner {...result.banner} />}
         onClose={() => setIsVisible(false)}
       >

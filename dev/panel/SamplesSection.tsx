@@ -34,19 +34,30 @@ export function SamplesSection({ controls, apiUrl, runAction }: SectionProps): R
       {apiUrl === null && (
         <>
           <TextField
-            label="Airport or FIR code"
+            label="Change a NOTAM at this airport or FIR"
             autoCapitalize="characters"
             value={codeText}
             onChangeText={setCodeText}
           />
           <ChipGroup>
-            <Chip icon="add" label="Add NOTAM" onPress={() => editSource(controls.addSampleNotam)} />
+            <Chip
+              icon="add"
+              label="Add"
+              accessibilityLabel="Add NOTAM"
+              onPress={() => editSource(controls.addSampleNotam)}
+            />
             <Chip
               icon="swap-horizontal"
               label="Replace"
+              accessibilityLabel="Replace NOTAM"
               onPress={() => editSource(controls.replaceSampleNotam)}
             />
-            <Chip icon="close" label="Cancel" onPress={() => editSource(controls.cancelSampleNotam)} />
+            <Chip
+              icon="close"
+              label="Cancel"
+              accessibilityLabel="Cancel NOTAM"
+              onPress={() => editSource(controls.cancelSampleNotam)}
+            />
           </ChipGroup>
         </>
       )}

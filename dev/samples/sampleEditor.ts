@@ -1,7 +1,7 @@
 import { parseFeature } from '@/adapters/faa/parseFeature';
 import type { LocationKind } from '@/domain/location/location';
 import type { NotamRecord } from '@/domain/notam/notamRecord';
-import { MS_PER_HOUR, MS_PER_MINUTE } from '@/domain/time/time';
+import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '@/domain/time/time';
 import type { Clock } from '@/ports/device';
 import type { FakeNotamSource } from '@dev/fakes/fakeNotamSource';
 
@@ -23,7 +23,8 @@ export interface SampleEditor {
 }
 
 /** Above every serial of the initial samples. */
-const FIRST_SERIAL = 5001;
+const MIN_SERIAL = 5000;
+const SERIAL_RANGE = 4000;
 const START_DELAY_MS = 3 * MS_PER_HOUR;
 const VALIDITY_MS = 72 * MS_PER_HOUR;
 
@@ -45,7 +46,8 @@ function getLocation(sourceCode: string): SampleLocation {
 }
 
 export function createSampleEditor(notamSource: FakeNotamSource, clock: Clock): SampleEditor {
-  let nextSerial = FIRST_SERIAL;
+  // Edits do not outlive a launch, and a number from an earlier launch would not count as new.
+  let nextSerial = MIN_SERIAL + (Math.floor(clock.getNow() / MS_PER_SECOND) % SERIAL_RANGE);
 
   function issueNotam(sourceCode: string, template: NotamTemplate, reference?: NotamReference): string {
     const serial = nextSerial++;
