@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
-import { formatUpcomingTime, getFirstUnscheduledTime, type RuleOverview } from '@/domain/alert/alertOverview';
+import { formatUpcomingTime, getFirstOverflowTime, type RuleOverview } from '@/domain/alert/alertOverview';
 import { MAX_PENDING_NOTIFICATION_COUNT } from '@/domain/alert/planAlerts';
 import type { Timestamp } from '@/domain/time/time';
 import { useSetting } from '@/hooks/useSettings';
@@ -17,15 +17,15 @@ export function DeliveryNotices({
 }): ReactNode {
   const navigation = useNavigation();
   const hasBackgroundRefresh = useSetting('backgroundRefresh');
-  const firstUnscheduledAt = getFirstUnscheduledTime(overviews, now);
+  const firstOverflowAt = getFirstOverflowTime(overviews, now);
 
   return (
     <>
-      {firstUnscheduledAt !== null && (
+      {firstOverflowAt !== null && (
         <Banner
           tone="accent"
           icon="layers-outline"
-          message={`Your device holds the next ${MAX_PENDING_NOTIFICATION_COUNT} alerts. Open Clearway shortly before ${formatUpcomingTime(firstUnscheduledAt, now)} to set the later ones.`}
+          message={`Your device holds the next ${MAX_PENDING_NOTIFICATION_COUNT} alerts. Open Clearway shortly before ${formatUpcomingTime(firstOverflowAt, now)} to set the later ones.`}
         />
       )}
       {!hasBackgroundRefresh && (

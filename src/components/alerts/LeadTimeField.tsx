@@ -48,7 +48,7 @@ function LeadTimeExample({ leadHours }: { leadHours: number }): ReactNode {
         <View className="h-px bg-stroke" />
         <Text variant="caption" tone="secondary">
           {
-            "You're told straight away about a NOTAM that starts sooner. One that repeats daily alerts only before its first day."
+            "You're told straight away about a NOTAM that starts sooner. One with a daily schedule alerts you once, not every day."
           }
         </Text>
       </Card>

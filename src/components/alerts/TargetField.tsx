@@ -17,8 +17,8 @@ import { TargetTile } from './TargetTile';
 
 const TARGET_KINDS = ['airport', 'fir'] as const;
 const COVERAGE_DESCRIPTIONS = {
-  airport: 'Every NOTAM for this airport',
-  fir: "The FIR's own NOTAMs, not its airports'",
+  airport: "This airport's NOTAMs",
+  fir: "Doesn't include its airports",
 };
 
 interface TargetFieldProps {

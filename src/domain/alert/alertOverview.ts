@@ -12,6 +12,7 @@ import {
 import { getUtcDayStart, MS_PER_DAY, type Timestamp } from '@/domain/time/time';
 
 import type { AlertRule } from './alertRule';
+import { MAX_PENDING_NOTIFICATION_COUNT } from './planAlerts';
 import { getAlertTime, isAlertable, type ScheduledAlert } from './scheduledAlert';
 
 const DAYS_PER_WEEK = 7;
@@ -56,14 +57,14 @@ export function getUpcomingNotams(overviews: RuleOverview[], now: Timestamp): No
   return sortBy(upcomingNotams, ['effectiveStart', ({ severity }) => SEVERITY_RANK[severity]]);
 }
 
-/** The time of the first future alert that the system does not hold, or null when it holds all of them. */
-export function getFirstUnscheduledTime(overviews: RuleOverview[], now: Timestamp): Timestamp | null {
-  const fireTimes = overviews
-    .flatMap(({ rule, alerts }) => (rule.enabled ? alerts : []))
-    .filter(
-      ({ localNotificationId, isDelivered, fireAt }) =>
-        localNotificationId === null && !isDelivered && fireAt > now,
-    )
+/** The time of the first alert beyond the limit on pending notifications, or null when there is none. */
+export function getFirstOverflowTime(overviews: RuleOverview[], now: Timestamp): Timestamp | null {
+  const alerts = overviews.flatMap((overview) => (overview.rule.enabled ? overview.alerts : []));
+  const pendingIdentifiers = new Set(alerts.flatMap(({ localNotificationId }) => localNotificationId ?? []));
+  if (pendingIdentifiers.size < MAX_PENDING_NOTIFICATION_COUNT) return null;
+
+  const fireTimes = alerts
+    .filter(({ localNotificationId, fireAt }) => localNotificationId === null && fireAt > now)
     .map(({ fireAt }) => fireAt);
   return fireTimes.length > 0 ? Math.min(...fireTimes) : null;
 }

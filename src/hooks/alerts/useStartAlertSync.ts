@@ -3,5 +3,6 @@ import { syncAlerts } from '@/services/alerts/syncAlerts';
 
 /** The returned function is stable, and reports a failure in a toast. */
 export function useStartAlertSync(): () => void {
-  return useServiceMutation(syncAlerts, "Couldn't set your alerts. Refresh to try again.").mutate;
+  return useServiceMutation(syncAlerts, "Couldn't set your alerts. Clearway tries again at the next refresh.")
+    .mutate;
 }

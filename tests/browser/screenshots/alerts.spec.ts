@@ -3,7 +3,8 @@ import { expect, type Page } from '@playwright/test';
 import { MS_PER_HOUR } from '@/domain/time/time';
 import { addAlert, chooseAlertTarget } from '@tests/browser/alertActions';
 import { captureScreen, clickButton, openApp, test } from '@tests/browser/fixtures';
-import { buildNotamRecord, NOW } from '@tests/support/factories';
+import { buildHourlyRecords } from '@tests/support/alertFixtures';
+import { NOW } from '@tests/support/factories';
 
 const PARAMETERS = { now: new Date(NOW).toISOString(), panel: 'hidden' };
 
@@ -66,18 +67,20 @@ test('denied permission, failed source and offline', async ({ page }) => {
 });
 
 test('more alerts than the device holds', async ({ page }) => {
-  const records = Array.from({ length: 75 }, (_, index) =>
-    buildNotamRecord({
-      number: `A${1000 + index}/27`,
-      startHours: 3 + index,
-      text: `TWY A${index + 1} CLSD`,
-    }),
-  );
+  const records = buildHourlyRecords(75);
   await openAlerts(page);
   await page.evaluate((sourceRecords) => clearwayDev.notamSource.setRecords('EGLL', sourceRecords), records);
   await addAlert(page, 'EGLL', 2);
   await expect(page.getByText(/holds the next 60 alerts/)).toBeVisible();
   await captureScreen(page, 'alerts-limit');
+});
+
+test('location without NOTAMs', async ({ page }) => {
+  await openAlerts(page);
+  await page.evaluate(() => clearwayDev.notamSource.setRecords('EGKA', []));
+  await addAlert(page, 'EGKA', 6);
+  await expect(page.getByText(/^No NOTAMs returned/)).toBeVisible();
+  await captureScreen(page, 'alerts-no-notams');
 });
 
 test('loading and read error', async ({ page }) => {
