@@ -7,6 +7,7 @@ import { MS_PER_HOUR } from '@/domain/time/time';
 import { saveFilter, saveFlightDetails } from '@/services/routes/routeActions';
 import { addHoursToNow, buildNotamRecord } from '@tests/support/factories';
 import { layOutMap, moveMap, tapMap, tapMarker } from '@tests/support/mapActions';
+import { mapCommands } from '@tests/support/mapsMock';
 import { getListedIds, getRowName, openHomeRoute, renderOpenRoute } from '@tests/support/notamScreens';
 import {
   type LoadedRoute,
@@ -182,6 +183,21 @@ describe('Locate me', () => {
     await pressControl('Locate me');
 
     expect(await screen.findByLabelText('Your position')).toBeOnTheScreen();
+  });
+
+  it('moves the map to the position', async () => {
+    const { context } = await renderRouteMap([]);
+    jest
+      .spyOn(context.positionProvider, 'requestPosition')
+      .mockResolvedValue({ status: 'found', position: { lat: 47, lon: 8 } });
+
+    await pressControl('Locate me');
+    await screen.findByLabelText('Your position');
+
+    expect(mapCommands.animateCamera).toHaveBeenLastCalledWith(
+      expect.objectContaining({ center: { latitude: expect.closeTo(47, 1), longitude: expect.closeTo(8) } }),
+      expect.anything(),
+    );
   });
 
   it('offers the system settings after a refusal', async () => {

@@ -2,19 +2,21 @@
 const { useEffect, useEffectEvent, useImperativeHandle } = require('react');
 const { View } = require('react-native');
 
-/** Like the native map, it reports readiness after mounting and reports each region that it moves to. */
+/** The commands of every mounted map. */
+const mapCommands = { animateCamera: jest.fn(), animateToRegion: jest.fn(), setCamera: jest.fn() };
+
+/** Like the native map, it reports readiness after mounting. */
 function MapView({ ref, ...props }) {
   const reportReadiness = useEffectEvent(() => props.onMapReady());
   useEffect(() => void reportReadiness(), []);
-  useImperativeHandle(ref, () => ({
-    animateToRegion: (region) => props.onRegionChangeComplete(region, { isGesture: false }),
-  }));
+  useImperativeHandle(ref, () => mapCommands);
   return <View testID="native-map" {...props} />;
 }
 
 module.exports = {
   __esModule: true,
   default: MapView,
+  mapCommands,
   Marker: (props) => <View testID="map-marker" accessible {...props} />,
   Polygon: (props) => <View testID="map-polygon" {...props} />,
   Polyline: (props) => <View testID="map-polyline" {...props} />,

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { applyOpacity, MARKER_COLORS } from '@/constants/mapStyles';
+import { useTheme } from '@/contexts/theme';
 import type { AirportMarker, NotamMarker } from '@/domain/map/overlays';
 
 import { formatMarkerCount, MarkerText } from './MarkerText';
@@ -24,30 +25,37 @@ function NearbyCount({ notams, severity }: NotamMarker): ReactNode {
   );
 }
 
-export function AirportLabel(props: AirportState & { code: string; notamCount: number }): ReactNode {
+interface AirportLabelProps extends AirportState {
+  code: string;
+  notamCount: number;
+  /** Swaps the fill and the text colour. */
+  isSelected?: boolean;
+}
+
+export function AirportLabel({ code, notamCount, isSelected, ...state }: AirportLabelProps): ReactNode {
+  const { inverse } = useTheme().colors;
+  const airportColor = getAirportColor(state);
+  const [backgroundColor, color] = isSelected ? [inverse, airportColor] : [airportColor, inverse];
   return (
     <View
-      className="h-[26px] flex-row items-center gap-1.5 rounded-[9px] border-[1.5px] border-inverse px-2"
-      style={{ backgroundColor: getAirportColor(props) }}
+      className="h-[26px] flex-row items-center gap-1.5 rounded-[9px] border-[1.5px] px-2"
+      style={{ backgroundColor, borderColor: color }}
     >
-      <MarkerText variant="codeBold">{props.code}</MarkerText>
-      {props.isNeverLoaded && <Icon name="warning" size={13} tone="inverse" />}
-      {props.notamCount > 0 && <MarkerText>{formatMarkerCount(props.notamCount)}</MarkerText>}
+      <MarkerText variant="codeBold" style={{ color }}>
+        {code}
+      </MarkerText>
+      {state.isNeverLoaded && <Icon name="warning" size={13} tone="inverse" />}
+      {notamCount > 0 && <MarkerText style={{ color }}>{formatMarkerCount(notamCount)}</MarkerText>}
     </View>
   );
 }
 
 export function AirportMarkerView({ marker }: { marker: AirportMarker }): ReactNode {
-  const { code, notams, severity, isNeverLoaded, nearby } = marker;
+  const { notams, nearby } = marker;
   const color = getAirportColor(marker);
   return (
     <>
-      <AirportLabel
-        code={code}
-        notamCount={notams.length}
-        severity={severity}
-        isNeverLoaded={isNeverLoaded}
-      />
+      <AirportLabel {...marker} notamCount={notams.length} />
       <View className="mt-0.5 h-[26px] justify-center">
         {nearby ? (
           <NearbyCount {...nearby} />

@@ -66,7 +66,7 @@ export function MapLegend(): ReactNode {
       <Sheet
         isVisible={isOpen}
         title="Map key"
-        subtitle="Colours show what is in force now, or for your flight"
+        subtitle="Colours apply now, or to your flight"
         onClose={() => setIsOpen(false)}
       >
         <View className="flex-row flex-wrap gap-x-5 gap-y-1">

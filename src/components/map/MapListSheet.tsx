@@ -14,7 +14,7 @@ import { MapEntryCard } from './MapEntryCard';
 /** `description` follows the number of NOTAMs. */
 const LIST_TEXTS = {
   hidden: { title: 'Hidden from the map', description: 'left out by your filter or flight' },
-  undrawn: { title: 'Not drawn', description: 'for a whole FIR, a wide area or no position' },
+  undrawn: { title: 'Not drawn', description: 'too wide or too vague to draw' },
   surrounding: { title: 'Areas around this view', description: 'covering everything on screen' },
   selection: { title: 'NOTAMs here', description: 'where you tapped' },
 };

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { applyOpacity, MARKER_COLORS } from '@/constants/mapStyles';
@@ -39,7 +39,12 @@ function renderContent(marker: MapMarker): ReactNode {
   }
 }
 
-export function MarkerView({ marker, onLayout }: { marker: MapMarker; onLayout?(): void }): ReactNode {
+interface MarkerViewProps {
+  marker: MapMarker;
+  onLayout?(): void;
+}
+
+export const MarkerView = memo(function MarkerView({ marker, onLayout }: MarkerViewProps): ReactNode {
   const { width, height } = getMarkerLayout(marker);
   return (
     // The native marker takes its size from this view, so it must not be flattened away.
@@ -52,4 +57,4 @@ export function MarkerView({ marker, onLayout }: { marker: MapMarker; onLayout?(
       {renderContent(marker)}
     </View>
   );
-}
+});

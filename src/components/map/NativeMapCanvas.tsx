@@ -10,7 +10,13 @@ import { GOOGLE_MAP_STYLES, MAP_COLORS } from '@/constants/mapStyles';
 import { useTheme } from '@/contexts/theme';
 import { getClusterOptions, mergeMarkers } from '@/domain/map/notamMarkers';
 import type { MapMarker, NotamMarker } from '@/domain/map/overlays';
-import { convertToRegion, convertToViewport, type Region, type RegionOptions } from '@/domain/map/region';
+import {
+  convertToRegion,
+  convertToViewport,
+  getRegionCenter,
+  type Region,
+  type RegionOptions,
+} from '@/domain/map/region';
 import type { Viewport } from '@/domain/map/viewport';
 
 import type { MapCanvasProps } from './mapCanvasProps';
@@ -37,12 +43,16 @@ function NativeMapCanvas(props: MapCanvasProps & Pick<RegionOptions, 'provider'>
   const [initialTarget] = useState(target);
 
   const moveMap = useEffectEvent((destination: Viewport) => {
-    const isAnimated = destination !== initialTarget && !isMotionReduced;
-    const region = convertToRegion(
-      { ...viewport, center: destination.center, zoom: destination.zoom },
-      regionOptions,
-    );
-    mapRef.current?.animateToRegion(region, isAnimated ? MOVE_DURATION_MS : 0);
+    const duration = destination === initialTarget || isMotionReduced ? 0 : MOVE_DURATION_MS;
+    // Google's camera is exact and, unlike a region, does not throw before layout. Apple's has no zoom level.
+    const camera = {
+      center: convertToLatLng(getRegionCenter(destination, bottomInset)),
+      zoom: destination.zoom,
+    };
+    if (provider === 'apple')
+      mapRef.current?.animateToRegion(convertToRegion(destination, regionOptions), duration);
+    else if (duration > 0) mapRef.current?.animateCamera(camera, { duration });
+    else mapRef.current?.setCamera(camera);
   });
   // Also runs for the initial target, because Android applies `initialRegion` before `mapPadding`.
   useEffect(() => {

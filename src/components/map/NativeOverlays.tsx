@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { memo, type ReactNode, useCallback, useEffect, useMemo, useState } from 'react';
 import { type LatLng, Marker, Polygon, Polyline } from 'react-native-maps';
 
 import { useTheme } from '@/contexts/theme';
@@ -24,7 +24,7 @@ function getAppearanceKey(marker: MapMarker): string {
     case 'notams':
       return `${description}:${marker.severity}:${marker.isSelected}`;
     case 'airport':
-      return `${description}:${marker.nearby?.severity}`;
+      return `${description}:${marker.nearby?.severity}:${marker.isSelected}`;
     case 'fir':
       return `${description}:${marker.isOnRoute}`;
     case 'dot':
@@ -43,6 +43,7 @@ export interface NativeMarkerProps {
 function BitmapMarker({ marker, coordinate, onPress }: NativeMarkerProps): ReactNode {
   const [isTracking, setIsTracking] = useState(true);
   const [hasLayout, setHasLayout] = useState(false);
+  const handleLayout = useCallback(() => setHasLayout(true), []);
   const { height, anchorY, zIndex } = getMarkerLayout(marker);
   useEffect(() => {
     if (!hasLayout) return;
@@ -61,7 +62,7 @@ function BitmapMarker({ marker, coordinate, onPress }: NativeMarkerProps): React
       accessibilityLabel={describeMarker(marker)}
       onPress={() => onPress(marker)}
     >
-      <MarkerView marker={marker} onLayout={() => setHasLayout(true)} />
+      <MarkerView marker={marker} onLayout={handleLayout} />
     </Marker>
   );
 }
@@ -73,7 +74,7 @@ export function NativeMarker(props: NativeMarkerProps): ReactNode {
 }
 
 /** Shapes are not tappable, so every tap reaches the map and one hit test serves all providers. */
-function NativeShape({ shape }: { shape: MapShape }): ReactNode {
+const NativeShape = memo(function NativeShape({ shape }: { shape: MapShape }): ReactNode {
   const style = getShapeStyle(shape, useTheme().scheme);
   const coordinates = useMemo(() => shape.points.map(convertToLatLng), [shape.points]);
   if (shape.type === 'line') return <Polyline coordinates={coordinates} tappable={false} {...style} />;
@@ -81,7 +82,7 @@ function NativeShape({ shape }: { shape: MapShape }): ReactNode {
   const holes = shape.type === 'corridor' ? shape.holes.map((hole) => hole.map(convertToLatLng)) : [];
   // The native polygon does not reliably drop a hole, so it is replaced when their number changes.
   return <Polygon key={holes.length} coordinates={coordinates} holes={holes} tappable={false} {...style} />;
-}
+});
 
 interface FixedOverlaysProps {
   overlays: MapOverlays;

@@ -8,7 +8,7 @@ import type { Notam } from '@/domain/notam/notam';
 import { PreviewMap } from './PreviewMap';
 
 /** A single point has no size to fit, so it is shown in its region. */
-const MAX_ZOOM = { point: 6.5, extent: 12 };
+const MAX_ZOOM = { point: 6.5, extent: 13 };
 
 interface NotamPreviewMapProps {
   notam: Notam;

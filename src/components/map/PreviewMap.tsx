@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { usePlatformComponents } from '@/components/platformComponents';
 import { Text } from '@/components/ui/Text';
 import type { Position } from '@/domain/geo/sphere';
+import type { MapOverlays } from '@/domain/map/overlays';
 import type { Scene } from '@/domain/map/scene';
 import { useFrame } from '@/hooks/map/useFrame';
 import { useMapCamera } from '@/hooks/map/useMapCamera';
@@ -12,6 +13,14 @@ import { MapSurface } from './MapSurface';
 
 /** The top and the sides leave room for an airport's label. */
 const INSETS = { top: 46, right: 44, bottom: 22, left: 44 };
+
+/** A preview holds at most one of an airport's NOTAMs, so a count on its label would mislead. */
+function removeAirportCounts(overlays: MapOverlays): MapOverlays {
+  const fixedMarkers = overlays.fixedMarkers.map((marker) =>
+    marker.type === 'airport' ? { ...marker, notams: [] } : marker,
+  );
+  return { ...overlays, fixedMarkers };
+}
 
 interface PreviewMapProps {
   accessibilityLabel: string;
@@ -43,7 +52,7 @@ export function PreviewMap({
       className="h-52 overflow-hidden rounded-card border border-stroke"
     >
       <View aria-hidden className="flex-1">
-        <MapSurface camera={camera} overlays={frame} isInteractive={false} />
+        <MapSurface camera={camera} overlays={frame && removeAirportCounts(frame)} isInteractive={false} />
       </View>
       {caption ? (
         <View className="absolute left-2.5 top-2.5 max-w-[90%] rounded-xl border border-stroke bg-glass px-2.5 py-1">

@@ -1,6 +1,6 @@
 import { partition } from 'es-toolkit';
 
-import { type FrameOptions, getCullingBox } from './frameOptions';
+import { containsSelection, type FrameOptions, getCullingBox } from './frameOptions';
 import { projectPosition, type WorldPoint } from './mercator';
 import { mergeMarkers } from './notamMarkers';
 import { type AirportMarker, type DotMarker, type NotamMarker, OVERLAY_LIMITS } from './overlays';
@@ -91,6 +91,7 @@ export function buildAirportMarkers(
       notams,
       severity: getEffectiveSeverity(notams, options.isInEffect),
       isNeverLoaded,
+      isSelected: containsSelection(notams, options),
       nearby: getNearbyMarker(entry, coveredMarkers, options),
     });
   }

@@ -9,7 +9,7 @@ import { convertToPosition, type ScreenPoint, TILE_SIZE, type Viewport } from '.
 
 /** A finger that stays within this distance has tapped. */
 const TAP_RADIUS_PX = 12;
-const MIN_TOLERANCE_PX = 2;
+const MIN_TOLERANCE_PX = 1.5;
 const MAX_STROKE_POINT_COUNT = 32;
 /** A route's legs are great circles, so a long straight stroke needs vertices to stay where it was drawn. */
 const MAX_LEG_DEGREES = 8;

@@ -44,7 +44,7 @@ export function getRouteContent(briefing: RouteBriefing, now: Timestamp): MapCon
       hiddenReason: exclusion && !item.notam.isChecklist ? exclusion.label : null,
       isActiveDuringFlight,
     }));
-  const filteredEntries = difference(items, visibleItems).map((item) => ({
+  const filteredEntries = sortBySeverity(difference(items, visibleItems), now).map((item) => ({
     item,
     hiddenReason: FILTER_REASON,
     isActiveDuringFlight: false,

@@ -3,7 +3,7 @@ import { clamp, uniq } from 'es-toolkit';
 import { getDistanceNm } from '@/domain/geo/sphere';
 import type { Notam } from '@/domain/notam/notam';
 
-import { type FrameOptions, getCullingBox } from './frameOptions';
+import { containsSelection, type FrameOptions, getCullingBox } from './frameOptions';
 import { getNearestX, unprojectPoint, WORLD_SIZE, type WorldPoint } from './mercator';
 import { type NotamMarker, OVERLAY_LIMITS } from './overlays';
 import type { NotamFeature } from './scene';
@@ -70,7 +70,7 @@ function groupByCell(points: readonly NotamPoint[], cellSize: number): NotamPoin
   return [...cells.values()];
 }
 
-function createMarker(points: NotamPoint[], { isInEffect, selectedKey }: FrameOptions): NotamMarker {
+function createMarker(points: NotamPoint[], options: FrameOptions): NotamMarker {
   const { x, y, halfWidth, halfHeight } = getBoundingBox(points);
   const notams = uniq(points.map(({ notam }) => notam));
   return {
@@ -82,8 +82,8 @@ function createMarker(points: NotamPoint[], { isInEffect, selectedKey }: FrameOp
       unprojectPoint({ x: x - halfWidth, y: y - halfHeight }),
       unprojectPoint({ x: x + halfWidth, y: y + halfHeight }),
     ],
-    severity: getEffectiveSeverity(notams, isInEffect),
-    isSelected: selectedKey !== null && notams.some(({ key }) => key === selectedKey),
+    severity: getEffectiveSeverity(notams, options.isInEffect),
+    isSelected: containsSelection(notams, options),
   };
 }
 

@@ -60,6 +60,8 @@ export interface AirportMarker extends BaseMarker {
   /** Of the airport's own NOTAMs in effect. Null when none is. */
   severity: Severity | null;
   isNeverLoaded: boolean;
+  /** One of the airport's own NOTAMs is selected. */
+  isSelected: boolean;
   /** Other NOTAMs, whose markers the label would cover. */
   nearby: NotamMarker | null;
 }

@@ -1,3 +1,5 @@
+import type { Position } from '@/domain/geo/sphere';
+
 import { projectPosition, unprojectPoint, WORLD_SIZE } from './mercator';
 import { convertToPosition, getUnitsPerPixel, getZoomForScale, type Size, type Viewport } from './viewport';
 
@@ -18,14 +20,18 @@ export interface RegionOptions {
 /** Google's iOS SDK takes the short way between two corners, so a wider region would show the far side. */
 const MAX_LONGITUDE_DELTA = 179;
 
+/** A native map centres its camera on the part of the view above the bottom inset. */
+export function getRegionCenter(viewport: Viewport, bottomInset: number): Position {
+  return convertToPosition(viewport, { x: viewport.width / 2, y: (viewport.height - bottomInset) / 2 });
+}
+
 export function convertToRegion(viewport: Viewport, { provider, bottomInset }: RegionOptions): Region {
-  const regionHeight = viewport.height - bottomInset;
   const getLatitude = (y: number): number => convertToPosition(viewport, { x: 0, y }).lat;
   const north = getLatitude(0);
-  const south = getLatitude(regionHeight);
+  const south = getLatitude(viewport.height - bottomInset);
   const longitudeDelta = (360 * viewport.width * getUnitsPerPixel(viewport.zoom)) / WORLD_SIZE;
   return {
-    latitude: provider === 'google' ? (north + south) / 2 : getLatitude(regionHeight / 2),
+    latitude: provider === 'google' ? (north + south) / 2 : getRegionCenter(viewport, bottomInset).lat,
     longitude: viewport.center.lon,
     latitudeDelta: north - south,
     longitudeDelta: Math.min(longitudeDelta, MAX_LONGITUDE_DELTA),

@@ -88,6 +88,17 @@ export function convertToPosition(viewport: Viewport, { x, y }: ScreenPoint): Po
   });
 }
 
+const VIEW_TOLERANCE = { zoom: 0.05, distancePx: 4 };
+
+/** Allows for the rounding with which a map view reports the viewport that it was given. */
+export function isSameView(first: Viewport, second: Viewport): boolean {
+  const { x, y } = convertToScreenPoint(first, second.center);
+  return (
+    Math.abs(first.zoom - second.zoom) < VIEW_TOLERANCE.zoom &&
+    Math.hypot(x - first.width / 2, y - first.height / 2) < VIEW_TOLERANCE.distancePx
+  );
+}
+
 /** The narrowest box around `points`. It starts after their widest gap, and can cross the antimeridian. */
 function getNarrowestBox(points: WorldPoint[]): WorldBox {
   const xValues = points.map(({ x }) => x).sort((first, second) => first - second);

@@ -8,9 +8,13 @@ import {
   createViewport,
   type FitOptions,
   fitViewport,
+  isSameView,
   type Size,
   type Viewport,
 } from '@/domain/map/viewport';
+
+/** How far above the middle a revealed position ends up, as a share of the height. */
+const REVEAL_OFFSET_SHARE = 0.1;
 
 export interface CameraState {
   /** Where the map was last told to go. */
@@ -60,7 +64,7 @@ export function useMapCamera({ extent, fitKey, ...fitOptions }: MapCameraOptions
     const { y } = convertToScreenPoint(viewport, position);
     if (y > viewport.height / 2) {
       moveTo(
-        convertToPosition(viewport, { x: viewport.width / 2, y: y + viewport.height / 10 }),
+        convertToPosition(viewport, { x: viewport.width / 2, y: y + viewport.height * REVEAL_OFFSET_SHARE }),
         viewport.zoom,
       );
     }
@@ -70,8 +74,13 @@ export function useMapCamera({ extent, fitKey, ...fitOptions }: MapCameraOptions
     const { width, height } = layout;
     if (width === 0 || height === 0 || (width === size?.width && height === size.height)) return;
     setSize({ width, height });
-    // A map keeps its centre and zoom when the keyboard or a rotation resizes it.
-    setState((current) => current && { ...current, viewport: { ...current.viewport, width, height } });
+    if (!state || !size) return;
+    if (extent && width !== size.width && isSameView(state.viewport, fitViewport(size, extent, fitOptions))) {
+      setTarget(fitViewport(layout, extent, fitOptions));
+    } else {
+      // A map that the user has moved keeps its centre and zoom, as does any map that the keyboard resizes.
+      setState({ ...state, viewport: { ...state.viewport, width, height } });
+    }
   }
 
   if (extent && (!state || state.fitKey !== fitKey)) fitPositions(extent);

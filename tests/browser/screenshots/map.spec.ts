@@ -15,6 +15,9 @@ test('route map', async ({ page }) => {
   await captureScreen(page, 'map', { isFullScreen: true });
   await getMarker(page, /^EGLL, /).click();
   await captureScreen(page, 'map-card', { isFullScreen: true });
+  await clickButton(page, 'List all here');
+  await captureScreen(page, 'map-card-list');
+  await clickButton(page, 'Close sheet');
   await clickButton(page, 'Close card');
   await clickButton(page, /not drawn$/);
   await captureScreen(page, 'map-not-drawn');
@@ -64,7 +67,7 @@ test('all stored NOTAMs', async ({ page, context }) => {
   await captureScreen(page, 'map-location-denied');
   await clickButton(page, 'Close sheet');
 
-  await page.evaluate(() => clearwayDev.addSampleRoutes());
+  await page.evaluate(() => clearwayDev.addSampleRoutes(['Around Shoreham', 'East Coast bases']));
   await getMarker(page, /^K[A-Z]{3}, /)
     .first()
     .waitFor();
@@ -77,7 +80,7 @@ test('all stored NOTAMs', async ({ page, context }) => {
   await captureScreen(page, 'map-located');
 });
 
-test('map without data', async ({ page }) => {
+test('map with unreadable storage', async ({ page }) => {
   await openApp(page, PREVIEW_PARAMETERS);
   await page.getByText('No routes yet').waitFor();
   await page.evaluate(() => clearwayDev.setDatabaseFault('hanging'));
@@ -86,12 +89,11 @@ test('map without data', async ({ page }) => {
   await page.evaluate(() => clearwayDev.setDatabaseFault('failing'));
   await page.getByText("Couldn't read your NOTAMs").waitFor();
   await captureScreen(page, 'map-error');
-  await page.evaluate(() => {
-    clearwayDev.setDatabaseFault(null);
-    clearwayDev.notamSource.setFailure('unavailable');
-  });
-  await clickButton(page, 'Back');
+});
 
+test('route across the antimeridian that has not loaded', async ({ page }) => {
+  await openApp(page, PREVIEW_PARAMETERS);
+  await page.evaluate(() => clearwayDev.notamSource.setFailure('refused'));
   await openRouteForm(page);
   await chooseLocation(page, 'Departure', 'RJTT');
   await chooseLocation(page, 'Arrival', 'PANC');
@@ -99,6 +101,10 @@ test('map without data', async ({ page }) => {
   await captureScreen(page, 'map-route-preview');
   await clickButton(page, 'Save route');
   await openRouteMap(page, 'Tokyo – Anchorage');
+  await page
+    .getByText(/^Couldn't update/)
+    .filter({ visible: true })
+    .waitFor({ state: 'detached' });
   await captureScreen(page, 'map-not-loaded');
 });
 
