@@ -1,4 +1,4 @@
-import type { CircleArea, TextGeometry } from '@/domain/area/area';
+import { type CircleArea, getFirstPosition } from '@/domain/area/area';
 import { hasFirWideWording } from '@/domain/area/firWideWording';
 import { parseTextGeometry } from '@/domain/area/parseTextGeometry';
 import type { Position } from '@/domain/geo/sphere';
@@ -36,11 +36,6 @@ function getReferenceCircle(record: NotamRecord, { center, radiusNm }: QLine): C
   return center && radiusNm && !isUsNotice(record) ? { type: 'circle', center, radiusNm } : null;
 }
 
-function getFirstPosition({ areas: [area], textPositions }: TextGeometry): Position | undefined {
-  if (!area) return textPositions[0];
-  return area.type === 'circle' ? area.center : area.points[0];
-}
-
 function readWithdrawal(record: NotamRecord, fetchedAt: Timestamp): Withdrawal | null {
   const withdrawnAt = parseNotamTime(record.cancellationDate);
   return withdrawnAt !== null && withdrawnAt <= fetchedAt
@@ -58,7 +53,7 @@ export function decodeNotam(
   const qLine = readQLine(message.items.Q, record);
   const times = readValidityTimes(record, message, fetchedAt);
   const { effectiveStart, effectiveEnd } = times;
-  const limits = readLimits(record, message, qLine);
+  const { lowerLimit, upperLimit } = readLimits(record, message, qLine);
   const geometry = parseTextGeometry(text, getReferenceCircle(record, qLine));
   const schedule = findScheduleText({
     scheduleField: record.schedule,
@@ -71,27 +66,22 @@ export function decodeNotam(
   const body = normalizeBody(record, text, schedule);
   const interpretation = interpretNotam(body, {
     qCode: qLine.qCode,
-    upperLimit: limits.upperLimit,
+    upperLimit,
     messageType,
     referencedNotamId,
     isDecoded,
   });
+  // Fields are copied by name: spreading the parts adds a tenth to the decoding time.
   return {
     key: getNotamKey(record, location),
-    duplicateKey: getDuplicateKey(record, {
-      notamId,
-      location,
-      effectiveStart,
-      effectiveEnd,
-      schedule,
-      body,
-    }),
+    duplicateKey: getDuplicateKey(record, message, { effectiveStart, effectiveEnd, schedule, body }),
     notamId,
     location,
     issuer: record.issuer ?? '',
     format: message.format,
     messageType,
     referencedNotamId,
+    issuedAt: times.issuedAt,
     fetchedAt,
     withdrawal: readWithdrawal(record, fetchedAt),
     firId: qLine.firId,
@@ -99,18 +89,31 @@ export function decodeNotam(
     traffic: qLine.traffic,
     purpose: qLine.purpose,
     scope: qLine.scope,
+    effectiveStart,
+    hasUnreadableStart: times.hasUnreadableStart,
+    effectiveEnd,
+    isPermanent: times.isPermanent,
+    isEstimatedEnd: times.isEstimatedEnd,
     schedule,
     parsedSchedule: schedule ? parseSchedule(schedule, { effectiveStart, effectiveEnd, position }) : null,
+    lowerLimit,
+    upperLimit,
     lat: qLine.center?.lat ?? null,
     lon: qLine.center?.lon ?? null,
     radiusNm: qLine.radiusNm,
     isFirWide: qLine.isFirWide || hasFirWideWording(text),
+    areas: geometry.areas,
+    textPositions: geometry.textPositions,
+    hasUnknownShape: geometry.hasUnknownShape,
     text,
     rawText: message.rawText,
     isDecoded,
-    ...times,
-    ...limits,
-    ...geometry,
-    ...interpretation,
+    category: interpretation.category,
+    summary: interpretation.summary,
+    severity: interpretation.severity,
+    closure: interpretation.closure,
+    closedRunways: interpretation.closedRunways,
+    isChecklist: interpretation.isChecklist,
+    isTrigger: interpretation.isTrigger,
   };
 }

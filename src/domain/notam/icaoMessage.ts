@@ -1,3 +1,5 @@
+import { findAllMatches } from './findAllMatches';
+
 /** The parts of a message in ICAO format. A part that the message lacks is undefined. */
 export interface IcaoMessage {
   /** The text before the first item. */
@@ -40,16 +42,17 @@ export function removeEnvelopeEnd(text: string): string {
   return hasUnmatchedBracket ? content.slice(0, -1).trimEnd() : content;
 }
 
-/** Splits the text after `E)`. In a message of several parts, item E continues after items F and G. */
+/** Splits the text after `E)`. Each part of a long message has its own items F and G, which must agree. */
 function splitTrailingItems(text: string): Pick<IcaoMessage, 'E' | 'F' | 'G'> {
-  const match = text.includes('G)') ? [...text.matchAll(LIMIT_ITEMS)].at(-1) : undefined;
-  if (!match) return { E: text.trim() };
-  const [matchedText, lowerLimit = '', upperLimit = ''] = match;
-  const isAtEnd = match.index + matchedText.length === text.length;
+  const matches = findAllMatches(text, LIMIT_ITEMS);
+  const match = matches.at(-1);
+  const distinctItems = new Set(matches.map(([items]) => removeEnvelopeEnd(items.trim())));
+  if (!match || distinctItems.size > 1) return { E: text.trim() };
+  const isAtEnd = match.index + match[0].length === text.length;
   return {
     E: (isAtEnd ? text.slice(0, match.index) : text).trim(),
-    F: lowerLimit.trim(),
-    G: upperLimit.trim(),
+    F: match[1]?.trim(),
+    G: match[2]?.trim(),
   };
 }
 

@@ -1,5 +1,4 @@
-import { uniq } from 'es-toolkit';
-
+import { FEET_PER_METER } from '@/domain/geo/units';
 import { formatInteger } from '@/domain/text/formatCount';
 
 import type { Message } from './message';
@@ -10,7 +9,6 @@ import { isUsNotice } from './usNotice';
 
 type Limits = Pick<Notam, 'lowerLimit' | 'upperLimit'>;
 
-export const FEET_PER_METER = 1 / 0.3048;
 const FEET_PER_FLIGHT_LEVEL = 100;
 
 const SURFACE: AltitudeLimit = { datum: 'SFC', feet: 0, label: 'SFC' };
@@ -28,6 +26,9 @@ const GROUND_DATUM = /AGL|SFC|GND/;
 /** The limits in the body of a US notice. Examples: `SFC-400FT AGL`, `9000FT UP TO BUT NOT INCLUDING FL180`. */
 const US_BAND =
   /\b(?:SFC|FL\d{3}|\d+FT(?:\s(?:AGL|MSL))?)(?:-|\sUP TO BUT NOT INCLUDING\s)(?:UNL|FL\d{3}|\d+FT(?:\s(?:AGL|MSL))?)/g;
+/** Examples: `FL250`, `4000FT`. */
+const ALTITUDE = /FL\d{3}|\dFT/;
+/** Example: the dash of `SFC-400FT`. */
 const US_BAND_SEPARATOR = /-|\sUP TO BUT NOT INCLUDING\s/;
 
 function convertFlightLevel(level: number): AltitudeLimit {
@@ -59,17 +60,21 @@ export function parseLimit(text: string): AltitudeLimit | null {
   };
 }
 
-/** A US altitude without a datum is above mean sea level. */
-function parseUsLimit(text = ''): AltitudeLimit | null {
-  return parseLimit(text.endsWith('FT') ? `${text} MSL` : text);
+/** A US altitude without a datum has that of its band: `500FT-4000FT AGL`. The default is sea level. */
+function parseUsLimit(text: string, band: string): AltitudeLimit | null {
+  return parseLimit(text.endsWith('FT') ? `${text} ${band.endsWith('AGL') ? 'AGL' : 'MSL'}` : text);
 }
 
-/** Returns null when `body` has no band. Several different bands have no single pair of limits. */
+/** Returns null when `body` has no band, and no limits when its band may not cover the whole notice. */
 function findUsLimits(body: string): Limits | null {
-  const [band, otherBand] = uniq(body.match(US_BAND) ?? []);
-  if (!band) return null;
-  const [lowerText, upperText] = band.split(US_BAND_SEPARATOR);
-  return otherBand ? NO_LIMITS : { lowerLimit: parseUsLimit(lowerText), upperLimit: parseUsLimit(upperText) };
+  const bands = body.match(US_BAND);
+  if (!bands) return null;
+  const band = bands[0];
+  // A GPS notice gives one band, then a radius for each lower altitude.
+  const hasLowerAltitude = !band.startsWith('SFC') && ALTITUDE.test(body.replace(US_BAND, ''));
+  if (hasLowerAltitude || bands.some((otherBand) => otherBand !== band)) return NO_LIMITS;
+  const [lowerText = '', upperText = ''] = band.split(US_BAND_SEPARATOR);
+  return { lowerLimit: parseUsLimit(lowerText, band), upperLimit: parseUsLimit(upperText, band) };
 }
 
 /** 000/999 is the default of a notice without limits. */
@@ -81,9 +86,9 @@ function readQLineLimits({ lowerLevel = '', upperLevel = '' }: QLine): Limits {
 /** Items F and G override the Q-line, whose levels are rounded and can be converted from another datum. */
 export function readLimits(record: NotamRecord, message: Message, qLine: QLine): Limits {
   const usLimits = isUsNotice(record) ? findUsLimits(message.text) : null;
-  // Items F and G of a domestic notice are generated from its body, and can lose the datum.
-  if (usLimits && message.format === 'domestic') return usLimits;
-  const fallback = usLimits ?? readQLineLimits(qLine);
+  // Items F and G of a US notice are generated from its body, and can lose the datum.
+  if (usLimits) return usLimits;
+  const fallback = readQLineLimits(qLine);
   const lowerText = message.items.F ?? record.lowerLimit;
   const upperText = message.items.G ?? record.upperLimit;
   return {

@@ -1,8 +1,15 @@
 import { cleanText } from './cleanText';
 import { splitDomesticMessage } from './domesticMessage';
-import { type IcaoMessage, parseIcaoHeader, removeEnvelopeEnd, splitIcaoMessage } from './icaoMessage';
+import {
+  type IcaoHeader,
+  type IcaoMessage,
+  parseIcaoHeader,
+  removeEnvelopeEnd,
+  splitIcaoMessage,
+} from './icaoMessage';
 import type { Notam } from './notam';
 import type { NotamRecord } from './notamRecord';
+import { hasDomesticFormat } from './usNotice';
 
 /** The content of a record's up to three texts, whichever format they are in. */
 export interface Message extends Pick<
@@ -16,6 +23,9 @@ export interface Message extends Pick<
   end: string | undefined;
 }
 
+/** The source puts this before the number of a SNOWTAM. */
+const OTHER_SERIES_PREFIX = 'OTHER:';
+
 const MESSAGE_TYPES = new Map<string | undefined, Notam['messageType']>([
   ['R', 'replacement'],
   ['C', 'cancellation'],
@@ -27,23 +37,33 @@ function isWholeIcaoMessage(text: string, record: NotamRecord): boolean {
   return header !== null && header.notamId === (record.number ?? header.notamId);
 }
 
+/** The translation of a domestic notice can be its international copy, which has another number. */
+function readOwnHeader(items: IcaoMessage, record: NotamRecord): IcaoHeader | null {
+  const header = parseIcaoHeader(items.header);
+  return hasDomesticFormat(record) && header?.notamId !== record.number ? null : header;
+}
+
+/** A SNOWTAM has lettered items of its own, and its `text` field can lack the first of them. */
+function readIcaoBody(textField: string, items: IcaoMessage): string {
+  return items.header.includes('SNOWTAM') ? '' : removeEnvelopeEnd(textField || (items.E ?? ''));
+}
+
 export function readMessage(record: NotamRecord): Message {
   const textField = cleanText(record.text ?? '');
   const isTextWhole = isWholeIcaoMessage(textField, record);
   const icaoText = cleanText(record.icaoMessage ?? '') || (isTextWhole ? textField : '');
   const items = splitIcaoMessage(icaoText);
-  const header = parseIcaoHeader(items.header);
-  const hasDomesticForm =
-    Boolean(record.domesticMessage) || record.classification === 'DOM' || record.classification === 'FDC';
+  const header = readOwnHeader(items, record);
   // The `text` field of a domestic notice can lack the end of its schedule, so its message is preferred.
-  const domesticText = hasDomesticForm && !header ? cleanText(record.domesticMessage ?? '') || textField : '';
+  const domesticText =
+    hasDomesticFormat(record) && !header ? cleanText(record.domesticMessage ?? '') || textField : '';
   const domestic = domesticText ? splitDomesticMessage(domesticText) : null;
-  const body = domestic?.body ?? removeEnvelopeEnd((isTextWhole ? '' : textField) || (items.E ?? ''));
+  const body = domestic?.body ?? readIcaoBody(isTextWhole ? '' : textField, items);
   const rawText = domesticText || icaoText || textField;
   return {
     format: domestic ? 'domestic' : 'icao',
     messageType: MESSAGE_TYPES.get(header?.type ?? record.type) ?? 'new',
-    notamId: record.number || (header ?? domestic)?.notamId,
+    notamId: record.number?.replace(OTHER_SERIES_PREFIX, '') || (header ?? domestic)?.notamId,
     referencedNotamId: header?.referencedNotamId ?? null,
     text: body || rawText,
     rawText,

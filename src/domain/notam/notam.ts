@@ -37,7 +37,7 @@ export interface Withdrawal {
 
 /** A decoded notice. JSON-serializable, because it is stored and bookmarked whole. */
 export interface Notam extends TextGeometry {
-  /** Location, issuer, number and year. Numbers alone collide, even at one location. */
+  /** Requested and filed location, issuer, number and year. Numbers alone collide, even at one location. */
   key: string;
   /** Equal for copies of one notice: under several locations, or US domestic and international. */
   duplicateKey: string;
@@ -93,7 +93,7 @@ export interface Notam extends TextGeometry {
   severity: Severity;
   /** Set for any closure of an aerodrome or a runway, also a partial one or one with exceptions. */
   closure: 'aerodrome' | 'runway' | null;
-  /** Full closures only: `['16/34']`. */
+  /** Certain, full closures only: `['16/34']`. */
   closedRunways: string[];
   isChecklist: boolean;
   isTrigger: boolean;

@@ -10,7 +10,9 @@ type ValidityTimes = Pick<
 >;
 
 /** Examples: `2027-03-01T09:00:00.000Z`, `2027-03-01T09:00`. */
-const ISO_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d[\d:.]*(Z|[+-]\d\d:\d\d)?$/;
+const ISO_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d/;
+/** Example: `+02:00`. */
+const UTC_OFFSET = /[+-]\d\d:\d\d$/;
 /** Examples: `2703010900`, `202703010900EST`. */
 const COMPACT_TIME = /^(\d\d)?(\d\d)(\d\d)(\d\d)(\d\d)(\d\d)(?!\d)/;
 /** Estimated, or until further notice. Examples: `2703010900 EST`, `UFN`. */
@@ -26,9 +28,8 @@ function hasExistingDay(isoTime: string): boolean {
 }
 
 function parseIsoTime(text: string): Timestamp | null {
-  const match = ISO_TIME.exec(text);
-  if (!match || !hasExistingDay(text)) return null;
-  const timestamp = Date.parse(match[1] ? text : `${text}Z`);
+  if (!ISO_TIME.test(text) || !hasExistingDay(text)) return null;
+  const timestamp = Date.parse(text.endsWith('Z') || UTC_OFFSET.test(text) ? text : `${text}Z`);
   return Number.isNaN(timestamp) ? null : timestamp;
 }
 

@@ -1,4 +1,4 @@
-import { upperFirst } from 'es-toolkit';
+import { startCase, upperFirst } from 'es-toolkit';
 
 import type { AltitudeLimit } from '@/domain/notam/notam';
 import { Q_CODE_SUBJECTS } from '@/domain/notam/qCodeSubjects';
@@ -50,6 +50,8 @@ export const findActivity = createPhraseFinder({
 /** Below this, a flight level is the Q-line's rounding of a height, not a published limit. */
 const MIN_PUBLISHED_FLIGHT_LEVEL_FEET = 4500;
 
+/** Follows a coordinate. Example: `0003000W (WINDSOR)`. */
+const SITE_NAME = /\d[EW] \(([A-Z]{3}[A-Z ]{1,17})[,)]/;
 const NOT_TAKING_PLACE = createPhrasePattern([
   'CNL',
   'CANCELLED',
@@ -85,5 +87,7 @@ export function summarizeActivity({
   const statement = subjectCode === 'XX' ? firstSentence.split(' DUE ', 1).join() : firstSentence;
   const activity = findActivity(statement)?.label ?? Q_CODE_SUBJECTS[subjectCode];
   if (!activity || (conditionCode !== 'LW' && NOT_TAKING_PLACE.test(firstSentence))) return null;
-  return { summary: upperFirst(activity) + describeCeiling(upperLimit), severity: 'caution' };
+  const siteName = SITE_NAME.exec(firstSentence)?.[1];
+  const site = siteName ? ` (${startCase(siteName)})` : '';
+  return { summary: upperFirst(activity) + describeCeiling(upperLimit) + site, severity: 'caution' };
 }

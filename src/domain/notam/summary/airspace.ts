@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { startCase, uniq } from 'es-toolkit';
 
 import { Q_CODE_SUBJECTS } from '@/domain/notam/qCodeSubjects';
 import { createPhraseFinder, createPhrasePattern } from '@/domain/notam/words/phrases';
@@ -38,8 +38,9 @@ const DANGER_AREA_TYPE = /danger/i;
 
 /** Example: `AIRSPACE R2510A ACT`. */
 const US_AREA = /^AIRSPACE ([PRWA])-?\d/;
-/** Examples: `EGD201A`, `LF-R45`, `R-2510`, `TRA12`. */
-const AREA_DESIGNATOR = /\b(?:[A-Z]{2}-?)?(?:[DRPW]|TRA|TSA|TR|TS)-?\d{1,4}[A-Z]{0,2}\d?\b(?![/.]\d)/g;
+/** Examples: `EGD201A`, `LF-R 45`, `R-2510`, `TRA12`. */
+const AREA_DESIGNATOR =
+  /\b(?:[A-Z]{2}-[DRP] |(?:[A-Z]{2}-?)?(?:[DRPW]|T[RS]A?)-?)\d{1,4}[A-Z]{0,2}\d?\b(?![/.]\d)/g;
 const INACTIVE = createPhrasePattern([
   'DEACTIVATED',
   'DE-ACTIVATED',
@@ -50,12 +51,14 @@ const INACTIVE = createPhrasePattern([
   'WITHDRAWN',
 ]);
 const ACTIVE = createPhrasePattern(['ACT', 'ACTIVE', 'ACTIVATED', 'ESTABLISHED', 'INSTALLED']);
-const CHANGED = createPhrasePattern(['CHANGED', 'MODIFIED', 'AMENDED']);
+const CHANGED = createPhrasePattern(['CHANGED', 'CHG', 'MODIFIED', 'AMENDED']);
 /** Example: `AIRSPACE CLSD WI`. */
 const AIRSPACE_CLOSURE = /\b(?:AIRSPACE|FIR)(?: \(?[A-Z]{4}\)?)?(?: IS)? (?:CLSD|CLOSED)\b/;
 /** Example: `AIRSPACE RENO, NV..TEMPORARY FLIGHT RESTRICTIONS`. */
 const FLIGHT_RESTRICTION = /TEMPORARY FLIGHT RESTRICTION|SPECIAL SECURITY INSTRUCTIONS/;
-/** Cites a regulation under which flight restrictions are issued. Example: `AIRSPACE SEE FDC 7/1234 ZNY 91.141`. */
+/** Example: `AIRSPACE RENO, NV..`. */
+const RESTRICTION_CITY = /AIRSPACE ([A-Z ]{3,24}?)(?: AFB)?, [A-Z ]+\.\./;
+/** Cites the regulation of a flight restriction. Example: `AIRSPACE SEE FDC 7/1234 ZNY 91.141`. */
 const RESTRICTION_POINTER = /^AIRSPACE SEE (FDC \d\/\d+) .*\b(?:91\.1[34]\d|99\.7|TFR)/;
 /** Examples: `FORBIDDEN TO ALL UNMANNED ACFT`, `INSTRUCTIONS FOR UNMANNED AIRCRAFT`. */
 const DRONE_RESTRICTION = /(?:FORBIDDEN TO|INSTRUCTIONS FOR) (?:ALL )?UNMANNED|UAS FLIGHT RESTRICTION/;
@@ -92,6 +95,7 @@ export function summarizeArea(notice: Notice): Headline | null {
   const state = findAreaState(notice);
   const summary = state ? `${subject} ${state}` : subject;
   if (state === 'not active') return { summary, severity: 'information' };
+  if (state === 'changed' && notice.conditionCode !== 'CA') return { summary, severity: 'caution' };
   const isNoEntry =
     NO_ENTRY_AREA_TYPE.test(type) ||
     (NO_ENTRY_SUBJECT_CODES.includes(notice.subjectCode) && !DANGER_AREA_TYPE.test(type));
@@ -106,6 +110,12 @@ export function summarizeArea(notice: Notice): Headline | null {
   };
 }
 
+function describeUsRestriction(opening: string): string {
+  if (!opening.includes('TEMPORARY')) return 'Security flight restriction';
+  const city = RESTRICTION_CITY.exec(opening)?.[1];
+  return city ? `Temporary flight restriction, ${startCase(city)}` : 'Temporary flight restriction';
+}
+
 /** Restrictions that are worded as a ban instead of as a named area. */
 export function summarizeFlightRestriction(notice: Notice): Headline | null {
   const { opening, firstSentence, subjectCode, conditionCode, upperLimit } = notice;
@@ -113,15 +123,16 @@ export function summarizeFlightRestriction(notice: Notice): Headline | null {
   if (pointer) return { summary: `Flight restriction, see ${pointer}`, severity: 'critical' };
   if (DRONE_RESTRICTION.test(opening)) return { summary: 'Drone flights restricted', severity: 'caution' };
   if (FLIGHT_RESTRICTION.test(opening)) {
-    const summary = opening.includes('TEMPORARY')
-      ? 'Temporary flight restriction'
-      : 'Security flight restriction';
-    return { summary, severity: 'critical' };
+    return { summary: describeUsRestriction(opening), severity: 'critical' };
   }
-  if (AIRSPACE_CLOSURE.test(firstSentence))
+  if (AIRSPACE_CLOSURE.test(firstSentence)) {
     return { summary: `Airspace closure${describeCeiling(upperLimit)}`, severity: 'critical' };
+  }
+  if (opening.startsWith('SECURITY..')) return { summary: 'Security warning', severity: 'caution' };
   const isProhibition =
     subjectCode + conditionCode === 'ROLP' ||
     (subjectCode.startsWith('R') && FLIGHT_PROHIBITION.test(opening));
-  return isProhibition ? { summary: 'Overflight prohibited', severity: 'critical' } : null;
+  return isProhibition && !findAreaType(firstSentence)
+    ? { summary: 'Overflight prohibited', severity: 'critical' }
+    : null;
 }

@@ -1,4 +1,6 @@
+import { findAllMatches } from '@/domain/notam/findAllMatches';
 import { createPhrasePattern } from '@/domain/notam/words/phrases';
+import { splitWords } from '@/domain/notam/words/splitWords';
 
 import { EXTENT } from './qualifiers';
 import { findRunways, RUNWAY_LIST } from './runways';
@@ -9,6 +11,8 @@ export interface ClosureSubject {
   kind: ClosureKind;
   runways: string[];
   isPartial: boolean;
+  /** The subject is a list such as `RWY 09/27 AND TWY A`. */
+  hasOtherFacility: boolean;
 }
 
 /** Makes the closure a circumstance of something else. Example: `CRANE OPR ONLY WHEN THE `. */
@@ -21,19 +25,23 @@ const POSITION_PREFIX =
 const PART_PREFIX =
   /\b(?:(?:PART|PORTION|SECTION|HALF|\d+ ?(?:FT|M)) OF(?: THE)?|(?:FIRST|FST|LAST) \d+ ?(?:FT|M)) $/;
 export const OTHER_FACILITY = createPhrasePattern(
-  'TWY TWYS TAXIWAY TAXIWAYS TXL TAXILANE APRON APN RAMP STAND STANDS EXIT BAY PAD TURN TURNING TURNAROUND TURNPAD HELIPAD FATO LGT LIGHT LIGHTS LIGHTING PAPI PAPIS ILS LOC GP DME VOR NDB RNP RNAV SID STAR IAP IAC APCH APPROACH PROC RVR SAFETY TWR'.split(
-    ' ',
-  ),
+  splitWords(`
+    TWY TWYS TAXIWAY TAXIWAYS TXL TAXILANE APRON APN RAMP STAND STANDS EXIT BAY PAD TURN TURNING TURNAROUND
+    TURNPAD HELIPAD FATO LGT LIGHT LIGHTS LIGHTING PAPI PAPIS ILS LOC GP DME VOR NDB RNP RNAV SID STAR IAP
+    IAC APCH APPROACH PROC RVR SAFETY TWR
+  `),
 );
+const INTERSECTION = createPhrasePattern(['INT', 'INTERSECTION', 'JUNCTION']);
 /** Examples: `TWY A AND `, `APRON, `. */
 const LIST_SEPARATOR_AT_END = /(?:,| AND) ?$/;
 /** Examples: `AND TWY A`, `, APRON`, `/ATC`. */
 const LIST_SEPARATOR_AT_START = /^(?:[,/]|AND |INCLUDING |INCL )/;
 /** Words between a subject and its state that add no other subject. */
 const FILLER = createPhrasePattern(
-  'IS ARE WILL SHALL BE STILL REMAIN REMAINS NOW TEMPO TEMP TEMPORARY TEMPORARILY PERM PERMANENTLY COMPLETELY TOTALLY FULLY FULL LENGTH GRASS GRAVEL TURF PAVED UNPAVED ASPH CONC WATERLANE INTL'.split(
-    ' ',
-  ),
+  splitWords(`
+    IS ARE WILL SHALL BE STILL REMAIN REMAINS NOW TEMPO TEMP TEMPORARY TEMPORARILY PERM PERMANENTLY
+    COMPLETELY TOTALLY FULLY FULL LENGTH GRASS GRAVEL TURF PAVED UNPAVED ASPH CONC WATERLANE INTL
+  `),
   'g',
 );
 /** Examples: `(GRASS)`, `AT LAKE AIRPORT`, `:`. */
@@ -68,7 +76,8 @@ function readSubject(
   return {
     kind,
     runways: kind === 'runway' ? findRunways(subjects) : [],
-    isPartial: isPartBefore || isPartAfter,
+    isPartial: isPartBefore || isPartAfter || INTERSECTION.test(suffix),
+    hasOtherFacility: OTHER_FACILITY.test(prefix) || (isList && OTHER_FACILITY.test(suffix)),
   };
 }
 
@@ -86,8 +95,11 @@ export function readClosureSubject(
   phrase: string,
   codedKind: ClosureKind | undefined,
 ): ClosureSubject | null {
+  if (codedKind && !phrase) {
+    return { kind: codedKind, runways: [], isPartial: false, hasOtherFacility: false };
+  }
   for (const [pattern, kind] of SUBJECT_PATTERNS) {
-    for (const match of phrase.matchAll(pattern)) {
+    for (const match of findAllMatches(phrase, pattern)) {
       const subject = readSubject(phrase, match, kind, kind === 'aerodrome' && codedKind === kind);
       if (subject) return subject;
     }

@@ -1,5 +1,6 @@
 import { uniq, upperFirst } from 'es-toolkit';
 
+import { findAllMatches } from '@/domain/notam/findAllMatches';
 import type { Notam } from '@/domain/notam/notam';
 import { createPhrasePattern } from '@/domain/notam/words/phrases';
 
@@ -43,21 +44,22 @@ const AS_ALTERNATE = /^ (?:AS|FOR) (?:\w+ ){0,3}(?:ALTN|ALTERNATE|DIVERSION)/;
 const CLOSURE_NOUN =
   /\bCLOSURES? OF (?:THE )?(RWY|RUNWAY|AD\b|AERODROME)|\b(RWY|RUNWAY|AD|AERODROME|AIRFIELD)(?: ?\d[\w/]*)? CLOSURE/;
 
-/** `ILS RWY 09 U/S` closes nothing, so a state other than closed needs a bare subject that starts the text. */
+/** `ILS RWY 09 U/S` closes nothing, so a state other than closed needs the Q-code or a bare subject. */
 function isClosingState(
   text: string,
   stateMatch: RegExpExecArray,
   codedKind: ClosureKind | undefined,
 ): boolean {
-  const endIndex = stateMatch.index + stateMatch[0].length;
   if (CLOSED_PHRASES.includes(stateMatch[0]) || codedKind) return true;
+  if (!UNUSABLE_PHRASES.includes(stateMatch[0])) return false;
+  const endIndex = stateMatch.index + stateMatch[0].length;
   return BARE_SUBJECT.test(text.slice(0, stateMatch.index)) && !AS_ALTERNATE.test(text.slice(endIndex));
 }
 
 function findStatements(text: string, codedKind: ClosureKind | undefined): ClosureStatement[] {
   const statements: ClosureStatement[] = [];
   let previousEndIndex = 0;
-  for (const stateMatch of text.matchAll(CLOSING_STATE)) {
+  for (const stateMatch of findAllMatches(text, CLOSING_STATE)) {
     const precedingText = text.slice(
       Math.max(previousEndIndex, stateMatch.index - MAX_SUBJECT_LENGTH),
       stateMatch.index,
@@ -93,9 +95,13 @@ function describeStatements(statements: ClosureStatement[]): Closure | null {
     statement.runways.some((runway) => !runways.includes(runway)),
   );
   return {
-    summary: `${upperFirst(subject)} ${main.state}${hasOtherRunway ? ', and more' : ''}`,
+    summary: `${upperFirst(subject)} ${main.state}${hasOtherRunway || main.hasOtherFacility ? ', and more' : ''}`,
     kind: main.kind,
-    closedRunways: getRunwaysInState(statements, FULLY_CLOSED),
+    // In a list with a taxiway, a runway can be the position of the closure instead of its subject.
+    closedRunways: getRunwaysInState(
+      statements.filter(({ hasOtherFacility }) => !hasOtherFacility),
+      FULLY_CLOSED,
+    ),
   };
 }
 
@@ -112,8 +118,9 @@ function describeUnconfirmedClosure(
 ): Closure | null {
   const scannedText = isTrigger ? wholeText : firstSentence;
   const kind = codedKind ?? findMentionedKind(scannedText);
-  if (!kind || OTHER_FACILITY.test(firstSentence.slice(0, findState(firstSentence)?.startIndex ?? 0)))
+  if (!kind || OTHER_FACILITY.test(firstSentence.slice(0, findState(firstSentence)?.startIndex ?? 0))) {
     return null;
+  }
   const runways = findRunways(scannedText);
   const subject = kind === 'runway' && runways.length === 1 ? formatRunways(runways) : kind;
   return { summary: `Possible ${subject} closure`, kind, closedRunways: [] };

@@ -7,7 +7,7 @@ import { type Headline, type Notice, removeUsKeyword } from './notice';
 import { readQualifiers } from './qualifiers';
 import { CLOSED_PHRASES, findState, UNUSABLE_PHRASES } from './states';
 
-const OUTAGE = createPhrasePattern([...CLOSED_PHRASES, ...UNUSABLE_PHRASES]);
+const OUTAGE = createPhrasePattern([...CLOSED_PHRASES, ...UNUSABLE_PHRASES, 'SUSPENDED']);
 const RESTRICTION = createPhrasePattern([
   'LTD TO',
   'LIMITED TO',

@@ -1,5 +1,6 @@
 import { convertPhrase } from '@/domain/notam/plainLanguage';
 import { createPhrasePattern } from '@/domain/notam/words/phrases';
+import { splitWords } from '@/domain/notam/words/splitWords';
 
 import { EXTENT } from './qualifiers';
 
@@ -25,17 +26,20 @@ const EDITS: [pattern: RegExp, replacement: string][] = [
   [/,(?=[A-Z])/g, ', '], // A,B
 ];
 
-const NAVAID = createPhrasePattern('ILS LOC LLZ GP DME VOR DVOR VORDME VORTAC TACAN NDB LOCATOR'.split(' '));
+const NAVAID = createPhrasePattern(splitWords('ILS LOC LLZ GP DME VOR DVOR VORDME VORTAC TACAN NDB LOCATOR'));
 /** Examples: ` FREQ 113.600MHZ`, `/CH83X`, ` (CH 83X)`. */
 const FREQUENCY_OR_CHANNEL = /[ ,/(]*(?:FREQ:? )?\b(?:\d{3}[.,\d]* ?[MK]HZ|\d{3}\.\d+|CH ?\d+ ?[XY])\)?/g;
 /** Shows that the words are a clause, not a plain subject. */
 const CLAUSE_WORD = createPhrasePattern(
-  'WHEN IF DUE SHALL MUST MAY CAN NOT EXC EXCEPT EXP EXPECT REF AVBL WILL IS ARE FLW FOLLOWING AMEND AMD READ ADD DELETE CAUTION'.split(
-    ' ',
-  ),
+  splitWords(`
+    WHEN IF DUE SHALL MUST MAY CAN NOT EXC EXCEPT EXP EXPECT REF AVBL WILL IS ARE FLW FOLLOWING AMEND AMD
+    READ ADD DELETE CAUTION
+  `),
 );
 /** The state that follows is an adjective. Example: `WIP ON`, before `CLSD RWY 09`. */
 const FINAL_PREPOSITION = /\b(?:ON|OF|TO|AT|BY|FM|FOR|VIA|THE|WITH|AND|OR)$/;
+/** One of several, which the rest of the text names. Examples: `SID`, `TWYS`. */
+const UNNAMED_MEMBER = /^(?:SID|STAR|IAP|IAC|PROC|TWY|TAXIWAY|STAND|ATS RTE|ATS ROUTE)S?(?: SEGMENTS?)?$/;
 /** Examples: ` CL LGT`, ` MARKINGS`. */
 const FINAL_EQUIPMENT = / (?:CL |EDGE |CENTERLINE |CENTRE LINE )?(?:LGTS?|LIGHTS?|LIGHTING|MARKINGS?)$/;
 /** The position of a single sign or light. Example: ` NORTH SIDE FOR TWY G`, after `SIGN`. */
@@ -50,8 +54,9 @@ function convertIfShort(subject: string, adverb: string): FacilitySubject | null
 /** A second surface after the extent would be lost with it, so a list is not shortened. */
 function describeWithoutExtent(subject: string): FacilitySubject | null {
   const extentIndex = subject.search(EXTENT);
-  if (extentIndex <= 0 || subject.includes(',', extentIndex) || subject.startsWith('PART', extentIndex))
+  if (extentIndex <= 0 || subject.includes(',', extentIndex) || subject.startsWith('PART', extentIndex)) {
     return null;
+  }
   const surfaces = subject.slice(0, extentIndex).replace(/[ (]+$/, '');
   const equipment = FINAL_EQUIPMENT.exec(subject)?.[0] ?? '';
   return convertIfShort(surfaces + equipment, surfaces.includes(',') ? 'fully or partly ' : 'partly ');
@@ -64,7 +69,9 @@ export function describeFacility(phrase: string): FacilitySubject | null {
     (text, [pattern, replacement]) => text.replace(pattern, replacement),
     withoutFrequencies,
   ).trim();
-  if (CLAUSE_WORD.test(subject) || FINAL_PREPOSITION.test(subject)) return null;
+  if (CLAUSE_WORD.test(subject) || FINAL_PREPOSITION.test(subject) || UNNAMED_MEMBER.test(subject)) {
+    return null;
+  }
   return (
     convertIfShort(subject, '') ??
     convertIfShort(subject.replace(EQUIPMENT_POSITION, ''), '') ??

@@ -9,6 +9,9 @@ import { findRunways } from './runways';
 
 /** About two lines of a card's title. */
 const MAX_EXCERPT_LENGTH = 60;
+/** A first sentence this short is usually the name of a location, so an excerpt continues after it. */
+const MAX_HEADING_LENGTH = 20;
+const MAX_WORD_LENGTH = 20;
 
 /**
  * The text can narrow what a Q-code says, to one part of the subject or to some traffic. A noun names the
@@ -36,12 +39,16 @@ const SPECIFIC_CONDITION_CODES = ['AH', 'AP', 'CF', 'HG', 'HW', 'HX'];
 const RUNWAY_SUBJECT_CODE = /^(?:I.|L[ACEFHIJKPTVZ]|P[IOMU]|M[DHRT])$/;
 /** Examples: `REF AIP AD 2.12`, `AMEND PUBLICATIONS`. */
 const REFERENCE = /^(?:REF|AIP|AIRAC|AMD|AMEND PUB|(?:AD|ENR|GEN) ?\d\.)/;
+const FINAL_STOP = /\.$/;
 /** Examples: ` of the`, `,`. */
-const DANGLING_END = /(?:[ ,:;(-]|\b(?:a|and|at|by|for|from|in|of|on|or|the|to|with))+$/;
+const DANGLING_END = /(?:[ .,:;(-]|\b(?:a|and|at|by|for|from|in|of|on|or|the|to|with))+$/;
 
 /** The first sentence in plain language, with an ellipsis when anything is omitted. */
 export function createExcerpt(text: string, maxLength: number): string {
-  const sentence = getFirstSentence(text.slice(0, maxLength + 20));
+  const opening = text.slice(0, maxLength + MAX_WORD_LENGTH);
+  const firstSentence = getFirstSentence(opening);
+  const sentence =
+    firstSentence.length > MAX_HEADING_LENGTH ? firstSentence : opening.replace(FINAL_STOP, '');
   const plainText = convertPhrase(sentence);
   if (plainText.length <= maxLength) return text.length > sentence.length + 1 ? `${plainText}…` : plainText;
   const spaceIndex = plainText.lastIndexOf(' ', maxLength);

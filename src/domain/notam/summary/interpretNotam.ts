@@ -10,7 +10,7 @@ import { createNotice, type Headline, type Notice } from './notice';
 import { summarizeObstacle } from './obstacles';
 import { rateSeverity } from './severity';
 import { summarizeSurfaceCondition } from './surfaceConditions';
-import { summarizeDeclaredDistances, summarizeTopic } from './topics';
+import { summarizeDeclaredDistances, summarizeHours, summarizeTopic } from './topics';
 import { prefixWithPublication, summarizeTrigger } from './triggers';
 import { summarizeUsProcedure } from './usProcedures';
 
@@ -27,9 +27,10 @@ const SUMMARY_RULES: ((notice: Notice) => Headline | null)[] = [
   summarizeUsProcedure,
   summarizeSurfaceCondition,
   summarizeFlightRestriction,
-  summarizeTopic,
   summarizeArea,
+  summarizeTopic,
   summarizeActivity,
+  summarizeHours,
   summarizeFacilityState,
   summarizeDeclaredDistances,
   summarizeWork,
@@ -40,6 +41,14 @@ const SUMMARY_RULES: ((notice: Notice) => Headline | null)[] = [
 
 /** Examples: `CHECKLIST YEAR=2027`, `NOTAM CHECK LIST`. */
 const CHECKLIST_OPENING = /^(?:NOTAM )?CHECK ?LIST(?:$| YEAR)/;
+
+/** Examples: `CHECKLIST`, `YEAR=2027`, `0012 0034`. */
+const CHECKLIST_CONTENT = /CHECK|YEAR|\d{4} \d{4}/;
+
+/** Checklists are collapsed and raise no alert, so the Q-code alone is not trusted. */
+function isChecklist({ opening, subjectCode }: Notice): boolean {
+  return (subjectCode === 'KK' ? CHECKLIST_CONTENT : CHECKLIST_OPENING).test(opening);
+}
 
 function createHeadline(notice: Notice): Headline {
   for (const summarize of SUMMARY_RULES) {
@@ -84,11 +93,13 @@ export function interpretNotam(body: string, fields: DecodedFields): Interpretat
       closedRunways,
     };
   }
-  if (!fields.isDecoded)
+  if (!fields.isDecoded) {
     return createInterpretation(notice, { summary: 'Not decoded: read the text', severity: 'caution' });
-  if (!notice.text)
+  }
+  if (!notice.text) {
     return createInterpretation(notice, { summary: 'Text missing from the source', severity: 'caution' });
-  if (notice.subjectCode === 'KK' || CHECKLIST_OPENING.test(notice.opening)) {
+  }
+  if (isChecklist(notice)) {
     return {
       ...createInterpretation(notice, { summary: 'Checklist of valid NOTAMs', severity: 'information' }),
       category: 'other',

@@ -3,7 +3,7 @@ import { getConditionCode, getSubjectCode } from '@/domain/notam/qCodes';
 
 /** The input of every summary rule. */
 export interface Notice extends Pick<Notam, 'upperLimit'> {
-  /** The text on one line, without its preamble. */
+  /** The text in capitals on one line, without its preamble. */
   wholeText: string;
   /** `wholeText` without the citation of a publication at its start or end. */
   text: string;
@@ -64,7 +64,7 @@ export function createNotice(
   body: string,
   { qCode, upperLimit }: Pick<Notam, 'qCode' | 'upperLimit'>,
 ): Notice {
-  const wholeText = removePreamble(body);
+  const wholeText = removePreamble(body.toUpperCase());
   const text = wholeText.replace(LEADING_CITATION, '').replace(TRAILING_CITATION, '');
   const conditionCode = getConditionCode(qCode);
   const opening = text.slice(0, OPENING_LENGTH);

@@ -1,5 +1,6 @@
 import { maxBy, upperFirst } from 'es-toolkit';
 
+import { findAllMatches } from '@/domain/notam/findAllMatches';
 import { parseLimit } from '@/domain/notam/limits';
 import { createPhraseFinder, createPhrasePattern } from '@/domain/notam/words/phrases';
 
@@ -80,7 +81,7 @@ const REMOVAL = createPhrasePattern([
 /** The greatest height in the most useful datum. Feet are preferred, because many texts give both units. */
 function findGreatestHeight(text: string): string | undefined {
   for (const [pattern, datum] of HEIGHT_PATTERNS) {
-    const matches = [...text.matchAll(pattern)];
+    const matches = findAllMatches(text, pattern);
     const unit = matches.some((match) => match[2] === 'FT') ? 'FT' : 'M';
     const heights = matches
       .filter((match) => match[2] === unit)
@@ -98,8 +99,9 @@ export function summarizeObstacle(notice: Notice): Headline | null {
     subjectCode === 'OB' || subjectCode === 'OL' || (subjectCode === 'XX' && OBSTACLE_OPENING.test(opening));
   if (!isObstacle) return null;
   const type = (findCrane(opening) ?? findObstacleType(opening))?.label ?? 'obstacle';
-  if (REMOVAL.test(firstSentence))
+  if (REMOVAL.test(firstSentence)) {
     return { summary: `${upperFirst(type)} details changed`, severity: 'information' };
+  }
   const isUnlit =
     subjectCode + conditionCode === 'OLAS' ||
     UNLIT.test(opening) ||
@@ -107,5 +109,7 @@ export function summarizeObstacle(notice: Notice): Headline | null {
   const subject = isUnlit ? `Unlit ${type}` : upperFirst(type);
   const hasPublishedTop = upperLimit?.datum === 'AGL' || upperLimit?.datum === 'AMSL';
   const height = findGreatestHeight(text) ?? (hasPublishedTop ? upperLimit.label : undefined);
-  return { summary: height ? `${subject}, ${height}` : subject, severity: 'information' };
+  // Alone, `Tower` or `Building` would not read as an obstacle.
+  const subjectAlone = isUnlit || type === 'obstacle' ? subject : `Obstacle: ${type}`;
+  return { summary: height ? `${subject}, ${height}` : subjectAlone, severity: 'information' };
 }

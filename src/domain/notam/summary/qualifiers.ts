@@ -1,5 +1,6 @@
 import { convertPhrase } from '@/domain/notam/plainLanguage';
 import { createPhrasePattern } from '@/domain/notam/words/phrases';
+import { splitWords } from '@/domain/notam/words/splitWords';
 
 import { getFirstSentence } from './notice';
 
@@ -17,10 +18,11 @@ const MAX_TRAFFIC_LENGTH = 28;
 const EXTENTS = [
   /(?:BTN|BTWN|BETWEEN) (?!\d{4}\b|\d{4}[A-Z]{1,3}\b(?<!M|FT)|S[RS]\b)/, // BTN TWY A AND B, not BTN 0800
   /(?:FM|FROM) (?:THE )?(?:TWY|TAXIWAY|THR|RWY|INT|APN|APRON|STAND|RDL|RADIAL)/, // FM TWY A TO THR 27
-  /(?:\d+FT )?(?:[NS]?[EW]|[NS]|(?:NORTH|SOUTH|EAST|WEST)\w*) (?:OF\b|END\b|\d+ ?(?:FT|M)\b)/, // W 900FT, EAST OF
+  // W 900FT, EAST OF
+  /(?:\d+FT )?(?:[NS]?[EW]|[NS]|(?:NORTH|SOUTH|EAST|WEST)\w*) (?:OF\b|END\b|\d+ ?(?:FT|M)\b)/,
   /(?:FIRST|FST|LAST) \d/, // FIRST 300M
   /(?:\w+ERN )?(?:PORTIONS?|PART|HALF|SECTION)\b/, // NORTHERN PART
-  /(?:BEYOND|BEHIND|ABEAM|BLW|BELOW|ABV|ABOVE|PARTLY|PARTIALLY)\b/,
+  /(?:BEYOND|BEHIND|ABEAM|BLW|BELOW|ABV|ABOVE|PARTLY|PARTIALLY)\b/, // BEYOND 20NM
 ];
 export const EXTENT = new RegExp(`\\b(?:${EXTENTS.map(({ source }) => source).join('|')})`);
 
@@ -33,21 +35,25 @@ const BARE_MOVEMENT = /^(?=LDG|TKOF)/;
 /** Examples: ` FROM 02 NOV`, ` DLY`, ` 0800-`. */
 const TIME_PHRASE = / (?:(?:FM|FROM|ON|BTN) \d|(?:DLY|DAILY|UNTIL|TIL|UFN)\b|\d{4}-).*/;
 const TRAFFIC_WORD = createPhrasePattern(
-  'ACFT AIRCRAFT TFC TRAFFIC FLT FLTS FLIGHT FLIGHTS OPS OPERATIONS LDG LANDING LANDINGS TKOF TAKEOFF TAKE-OFF ARR ARRIVALS DEP DEPARTURES IFR VFR HEL HELICOPTERS WING CODE CAT NGT NIGHT TRAINING TAX TAXI TAXIING PRKG PARKING ALTN ALTERNATE DIVERSION DIVERSIONS JET JETS MIL CIV GA'.split(
-    ' ',
-  ),
+  splitWords(`
+    ACFT AIRCRAFT TFC TRAFFIC FLT FLTS FLIGHT FLIGHTS OPS OPERATIONS LDG LANDING LANDINGS TKOF TAKEOFF
+    TAKE-OFF ARR ARRIVALS DEP DEPARTURES IFR VFR HEL HELICOPTERS WING CODE CAT NGT NIGHT TRAINING TAX TAXI
+    TAXIING PRKG PARKING ALTN ALTERNATE DIVERSION DIVERSIONS JET JETS MIL CIV GA
+  `),
 );
 /** Makes the phrase a reason: `FOR ACFT RECOVERY`, `TO ALLOW REPAIRS`. */
 const PURPOSE_WORD = createPhrasePattern(
-  'ALLOW ENABLE FACILITATE PERFORM CONDUCT MAINT MAINTENANCE WIP WORK WORKS REPAIR REPAIRS CONST CONSTRUCTION INSPECTION CHECK EXER REMOVAL RECOVERY'.split(
-    ' ',
-  ),
+  splitWords(`
+    ALLOW ENABLE FACILITATE PERFORM CONDUCT MAINT MAINTENANCE WIP WORK WORKS REPAIR REPAIRS CONST
+    CONSTRUCTION INSPECTION CHECK EXER REMOVAL RECOVERY
+  `),
 );
 /** Words that leave no traffic out, when a traffic phrase has no others. */
 const ALL_TRAFFIC_WORDS = createPhrasePattern(
-  'TO FOR ALL ANY AND OF USE TYPE TYPES AIR GROUND ACFT AIRCRAFT TFC TRAFFIC FLT FLIGHT FLIGHTS OPS OPERATION OPERATIONS'.split(
-    ' ',
-  ),
+  splitWords(`
+    TO FOR ALL ANY AND OF USE TYPE TYPES AIR GROUND ACFT AIRCRAFT TFC TRAFFIC FLT FLIGHT FLIGHTS OPS
+    OPERATION OPERATIONS
+  `),
   'g',
 );
 /** Examples: `LDG AND TKOF`, `IFR/VFR`. */
@@ -85,8 +91,9 @@ function describeTraffic(qualifier: string): string {
     TRAFFIC_PHRASE.test(phrase) &&
     (phrase.startsWith('TO') || TRAFFIC_WORD.test(phrase)) &&
     !PURPOSE_WORD.test(phrase);
-  if (!isTraffic || phrase.replace(BOTH_MOVEMENTS, '').replace(ALL_TRAFFIC_WORDS, '').trim() === '')
+  if (!isTraffic || phrase.replace(BOTH_MOVEMENTS, '').replace(ALL_TRAFFIC_WORDS, '').trim() === '') {
     return '';
+  }
   const wingspan = WINGSPAN_LIMIT.exec(phrase)?.[1];
   const traffic = convertPhrase(wingspan ? `TO WINGSPANS OVER ${wingspan}` : phrase);
   return traffic.length <= MAX_TRAFFIC_LENGTH ? ` ${traffic}` : ' to some traffic';

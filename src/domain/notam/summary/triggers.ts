@@ -1,6 +1,7 @@
 import { dropWhile } from 'es-toolkit';
 
 import { createPhraseFinder, createPhrasePattern } from '@/domain/notam/words/phrases';
+import { splitWords } from '@/domain/notam/words/splitWords';
 
 import { createExcerpt } from './fallbacks';
 import type { Headline, Notice } from './notice';
@@ -14,10 +15,12 @@ const findPublication = createPhraseFinder({
 
 /** The words that name the publication and its dates. */
 const HEADER_WORDS = new Set(
-  `TRIGGER NOTAM NOTAMPERM PERM AIRAC AIP EAIP E SUP SUPP SUPPLEMENT AMDT AMENDMENT IFR VFR MIL NR NO WEF EFFECTIVE EFF DATE VALID VALIDITY WITH EFFECT IN FORCE FM FROM TO TIL TILL UNTIL UFN EST UTC APRX AND
-  JAN FEB MAR APR MAY JUN JUL AUG SEP OCT NOV DEC JANUARY FEBRUARY MARCH APRIL JUNE JULY AUGUST SEPTEMBER OCTOBER NOVEMBER DECEMBER`.split(
-    /\s+/,
-  ),
+  splitWords(`
+    TRIGGER NOTAM NOTAMPERM PERM AIRAC AIP EAIP E SUP SUPP SUPPLEMENT AMDT AMENDMENT IFR VFR MIL NR NO WEF
+    EFFECTIVE EFF DATE VALID VALIDITY WITH EFFECT IN FORCE FM FROM TO TIL TILL UNTIL UFN EST UTC APRX AND
+    JAN FEB MAR APR MAY JUN JUL AUG SEP OCT NOV DEC JANUARY FEBRUARY MARCH APRIL JUNE JULY AUGUST SEPTEMBER
+    OCTOBER NOVEMBER DECEMBER
+  `),
 );
 /** Example: `NOTAM` and `AIRAC` in `NOTAM-AIRAC`, but nothing in `29OCT26`. */
 const ALPHABETIC_WORD = /\b[A-Z]+\b/g;

@@ -13,8 +13,14 @@ const NUMBER_AFTER = /^[\s.-]?\d/;
 const NUMBER_BEFORE = /\d\s$/;
 
 const RULES_BY_WORD: Record<string, ContextRule[]> = {
-  // WITHIN A RADIUS
-  A: [{ meaning: 'a', before: /\b(?:WI|WITH|WITHIN|AS|IS|BE|HAVE|IN)\s$/, after: /^\s(?!AND|OR)\w/ }],
+  A: [
+    // WITHIN A 5NM RADIUS
+    { meaning: 'a', before: /\b(?:WI|WITH|WITHIN|AS|IS|BE|BY|HAVE|IN)\s$/, after: /^\s(?!AND|OR|CL)\w/ },
+    // SHALL FILE A PLAN
+    { meaning: 'a', before: /\b(?:SHALL|MUST|WILL|SHOULD)\s\w+\s$/, after: /^\s[A-Z]{4}/ },
+    // A CIRCLE
+    { meaning: 'a', after: /^\s(?:CIRCLE|RADIUS|STRAIGHT|HEADING|MINIMUM|LINE (?:JOINING|BTN))/ },
+  ],
   ACT: [
     // BIRD ACT
     { meaning: 'activity', before: /\b(?:BIRD|WILDLIFE|UAS?|MIL|PJE|GLD|ACFT|CRANE|TRG|\w+ING)\s$/ },
@@ -23,6 +29,8 @@ const RULES_BY_WORD: Record<string, ContextRule[]> = {
   ],
   // AIP AD 2.14
   AD: [{ meaning: 'AD', after: NUMBER_AFTER }],
+  // CLR BAR LGT
+  CLR: [{ meaning: 'clearance', after: /^\s(?:BAR|DELIVERY)\b/ }],
   // AS FLW
   FLW: [{ meaning: 'follows', before: /\bAS\s$/ }],
   // AIP GEN 3.1
@@ -40,6 +48,8 @@ const RULES_BY_WORD: Record<string, ContextRule[]> = {
   MET: [{ meaning: 'met', before: /\b(?:ARE|IS|BE|NOT)\s$/ }],
   // 30 MIN
   MIN: [{ meaning: 'minutes', before: NUMBER_BEFORE, after: /^(?!\s(?:CLIMB|ALT))/ }],
+  // NAV ILS RWY 04
+  NAV: [{ meaning: 'navaid', after: /^\s(?:ILS|LOC|VOR|DME|NDB|TACAN)/ }],
   // CTC AD OPR
   OPR: [{ meaning: 'operator', before: /\b(?:AD|AP|BASE|THE|CTC)\s$/, after: /^(?!\sH(?:OU)?R)/ }],
   // REP POINT

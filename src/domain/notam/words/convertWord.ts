@@ -2,6 +2,7 @@ import { capitalize } from 'es-toolkit';
 
 import contractionTable from './contractions.json';
 import { isEnglishWord } from './isEnglishWord';
+import { splitWords } from './splitWords';
 
 const CONTRACTIONS = new Map(Object.entries(contractionTable));
 
@@ -26,9 +27,10 @@ const UNITS: Readonly<Record<string, string>> = {
 /** Waypoints have five letters, and location and navaid codes have fewer. */
 const MAX_IDENTIFIER_LENGTH = 5;
 const SHORT_NAMES = new Set(
-  'ALFA ALPHA BRAVO DELTA ECHO GOLF HOTEL INDIA KILO LIMA MIKE OSCAR PAPA ROMEO TANGO ZULU MARCH APRIL JUNE JULY'.split(
-    ' ',
-  ),
+  splitWords(`
+    ALFA ALPHA BRAVO DELTA ECHO GOLF HOTEL INDIA KILO LIMA MIKE OSCAR PAPA ROMEO TANGO ZULU MARCH APRIL JUNE
+    JULY
+  `),
 );
 const LONG_ACRONYMS = new Set([
   'AIRMET',
