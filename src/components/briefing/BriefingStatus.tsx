@@ -5,7 +5,11 @@ import { Glass } from '@/components/ui/Glass';
 import type { IconName } from '@/components/ui/Icon';
 import { RADII } from '@/constants/tokens';
 import { useServices } from '@/contexts/services';
-import { type BriefingWarning, getBriefingWarning } from '@/domain/briefing/briefingWarning';
+import {
+  type BriefingWarning,
+  describeOutdatedAge,
+  getBriefingWarning,
+} from '@/domain/briefing/briefingWarning';
 import type { FetchState, LocationId } from '@/domain/location/location';
 import { useRefreshProgress } from '@/hooks/refresh/useRefreshProgress';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -30,11 +34,12 @@ interface BriefingStatusProps {
 
 /** The progress of a refresh, or why the NOTAMs can be incomplete. Renders nothing when all is current. */
 export function BriefingStatus({ locations, onRetry, isSlim }: BriefingStatusProps): ReactNode {
+  const now = useNow();
   const progress = useRefreshProgress(locations);
   const warning = getBriefingWarning(locations, {
     isSourceConfigured: useServices().notamSource.isConfigured,
     isOnline: useIsOnline(),
-    now: useNow(),
+    now,
   });
 
   function renderWarning({ kind, message, shortMessage }: BriefingWarning): ReactNode {
@@ -43,6 +48,12 @@ export function BriefingStatus({ locations, onRetry, isSlim }: BriefingStatusPro
     return <Banner icon={icon} message={isSlim ? shortMessage : message} action={action} />;
   }
 
-  const content = progress ? <RefreshProgressRow {...progress} /> : warning && renderWarning(warning);
+  // A map has no header with the fetch time, and a refresh against a slow source can take minutes.
+  const note = isSlim ? describeOutdatedAge(locations, now) : null;
+  const content = progress ? (
+    <RefreshProgressRow {...progress} note={note} />
+  ) : (
+    warning && renderWarning(warning)
+  );
   return content && isSlim ? <Glass borderRadius={RADII.control}>{content}</Glass> : content;
 }

@@ -1,5 +1,6 @@
 import {
   describeFailures,
+  describeReasons,
   FAILURE_REASONS,
   formatFetchTime,
   formatLocationCodes,
@@ -15,7 +16,7 @@ type Locations = readonly (LocationId & FetchState)[];
 export interface BriefingWarning {
   kind: 'notConfigured' | 'offline' | 'failed' | 'notLoaded' | 'stale';
   message: string;
-  /** Fits one line. */
+  /** For a status line over the map. */
   shortMessage: string;
 }
 
@@ -25,55 +26,70 @@ interface Conditions {
   now: Timestamp;
 }
 
-function selectUnloaded(locations: Locations): Locations {
-  return locations.filter(({ fetchedAt }) => fetchedAt === null);
+/** Example: `KJFK not loaded`. Null when every location has data. */
+function describeUnloaded(locations: Locations): string | null {
+  const unloaded = locations.filter(({ fetchedAt }) => fetchedAt === null);
+  return unloaded.length > 0 ? `${formatLocationCodes(unloaded)} not loaded` : null;
 }
 
-function getOfflineWarning(locations: Locations, now: Timestamp): BriefingWarning {
+function describeOffline(locations: Locations, now: Timestamp): string {
   const fetchedAt = getOldestFetchTime(locations);
-  const unloaded = selectUnloaded(locations);
-  const unloadedSuffix = unloaded.length > 0 ? `. ${formatLocationCodes(unloaded)} not loaded.` : '';
-  const message =
-    fetchedAt === null
-      ? 'Offline – NOTAMs not loaded yet'
-      : `Offline – showing data from ${formatUtcDateTime(fetchedAt, now)}${unloadedSuffix}`;
-  return { kind: 'offline', message, shortMessage: message };
+  if (fetchedAt === null) return 'Offline – NOTAMs not loaded yet';
+  const message = `Offline – showing data from ${formatUtcDateTime(fetchedAt, now)}`;
+  const unloadedText = describeUnloaded(locations);
+  return unloadedText ? `${message}. ${unloadedText}.` : message;
 }
 
-function getFailureWarning(locations: Locations, now: Timestamp): BriefingWarning | null {
-  const failed = locations.flatMap(({ failure, ...location }) => (failure ? { ...location, failure } : []));
-  if (failed.length === 0) return null;
-
-  const fetchedAt = getOldestFetchTime(failed);
-  const codes = formatLocationCodes(failed);
-  if (fetchedAt === null) {
-    return { kind: 'failed', message: describeFailures(failed), shortMessage: `Couldn't load ${codes}` };
+/** Names the locations that failed or have no data. */
+function getIncompleteWarning(locations: Locations): BriefingWarning | null {
+  const failures = locations.flatMap(({ code, failure }) => (failure ? { code, failure } : []));
+  const unloadedText = describeUnloaded(locations);
+  if (failures.length === 0) {
+    return unloadedText
+      ? { kind: 'notLoaded', message: `${unloadedText} yet.`, shortMessage: unloadedText }
+      : null;
   }
-  const unloaded = selectUnloaded(locations);
-  const unloadedSuffix = unloaded.length > 0 ? ` ${formatLocationCodes(unloaded)} not loaded.` : '';
+  if (unloadedText && locations.every(({ failure, fetchedAt }) => failure === null || fetchedAt === null)) {
+    return {
+      kind: 'failed',
+      message: `${unloadedText}. ${describeReasons(failures)}`,
+      shortMessage: unloadedText,
+    };
+  }
   return {
     kind: 'failed',
-    message: `${describeFailures(failed)} Showing NOTAMs from ${formatFetchTime(fetchedAt, now)}.${unloadedSuffix}`,
-    shortMessage: `${codes} not updated · ${formatAge(fetchedAt, now)}`,
+    message: describeFailures(failures) + (unloadedText ? ` ${unloadedText}.` : ''),
+    shortMessage: unloadedText ?? `${formatLocationCodes(failures)} not updated`,
   };
 }
 
-function getNotLoadedWarning(locations: Locations): BriefingWarning | null {
-  const unloaded = selectUnloaded(locations);
-  if (unloaded.length === 0) return null;
-  const message = `${formatLocationCodes(unloaded)} not loaded yet`;
-  return { kind: 'notLoaded', message, shortMessage: message };
+function getOutdatedFetchTime(locations: Locations, now: Timestamp): Timestamp | null {
+  return getOldestFetchTime(locations.filter((state) => getLocationStatus(state, now) !== 'current'));
 }
 
-function getStaleWarning(locations: Locations, now: Timestamp): BriefingWarning | null {
-  const fetchedAt = getOldestFetchTime(
-    locations.filter((state) => getLocationStatus(state, now) === 'stale'),
-  );
-  if (fetchedAt === null) return null;
+/** Example: `data from 30 h ago`. Null when every location with data is current. */
+export function describeOutdatedAge(locations: Locations, now: Timestamp): string | null {
+  const fetchedAt = getOutdatedFetchTime(locations, now);
+  return fetchedAt === null ? null : `data from ${formatAge(fetchedAt, now)}`;
+}
+
+function getOnlineWarning(locations: Locations, now: Timestamp): BriefingWarning | null {
+  const warning = getIncompleteWarning(locations);
+  const fetchedAt = getOutdatedFetchTime(locations, now);
+  if (fetchedAt === null) return warning;
+
+  const time = formatFetchTime(fetchedAt, now);
+  if (!warning) {
+    return {
+      kind: 'stale',
+      message: `May be out of date. Last updated ${time}.`,
+      shortMessage: `May be out of date · ${formatAge(fetchedAt, now)}`,
+    };
+  }
   return {
-    kind: 'stale',
-    message: `May be out of date. Last updated ${formatFetchTime(fetchedAt, now)}.`,
-    shortMessage: `May be out of date · ${formatAge(fetchedAt, now)}`,
+    kind: warning.kind,
+    message: `${warning.message} Showing NOTAMs from ${time}.`,
+    shortMessage: `${warning.shortMessage} · ${describeOutdatedAge(locations, now)}`,
   };
 }
 
@@ -86,8 +102,9 @@ export function getBriefingWarning(
     const message = FAILURE_REASONS.notConfigured;
     return { kind: 'notConfigured', message, shortMessage: message };
   }
-  if (!isOnline) return getOfflineWarning(locations, now);
-  return (
-    getFailureWarning(locations, now) ?? getNotLoadedWarning(locations) ?? getStaleWarning(locations, now)
-  );
+  if (!isOnline) {
+    const message = describeOffline(locations, now);
+    return { kind: 'offline', message, shortMessage: message };
+  }
+  return getOnlineWarning(locations, now);
 }

@@ -34,10 +34,13 @@ export function formatLocationCodes(locations: readonly { code: string }[]): str
   return `${leadingCodes.join(', ')} and ${remainingCount === 1 ? codes.at(-1) : `${remainingCount} more`}`;
 }
 
+export function describeReasons(failures: readonly LocationFailure[]): string {
+  return uniq(failures.map(({ failure }) => FAILURE_REASONS[failure])).join(' ');
+}
+
 /** Example: `Couldn't update EGLL and LSZH. The NOTAM source is down.` */
 export function describeFailures(failures: readonly LocationFailure[]): string {
-  const reasons = uniq(failures.map(({ failure }) => FAILURE_REASONS[failure]));
-  return `Couldn't update ${formatLocationCodes(failures)}. ${reasons.join(' ')}`;
+  return `Couldn't update ${formatLocationCodes(failures)}. ${describeReasons(failures)}`;
 }
 
 /** Example: `06:08Z (3 h ago)`. */

@@ -33,7 +33,8 @@ export function createRouteNotification(
     newItems.map(({ notam }) => notam),
     [({ severity }) => SEVERITY_RANK[severity], ({ closure }) => closure === null, 'effectiveStart', 'key'],
   );
-  if (!mostSevere) return null;
+  // A checklist is administrative, so it is counted but never the only reason to notify.
+  if (!mostSevere || newItems.every(({ notam }) => notam.isChecklist)) return null;
 
   return {
     identifier: `route|${route.id}|${mostSevere.key}`,

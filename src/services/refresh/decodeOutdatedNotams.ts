@@ -1,11 +1,11 @@
 import { noop } from 'es-toolkit';
 
+import type { Notam } from '@/domain/notam/notam';
 import { getAirports } from '@/storage/airportRepository';
 import { getOutdatedSnapshots, markSnapshotsCurrent, updateSnapshot } from '@/storage/bookmarkRepository';
 import type { Database, Orm } from '@/storage/database';
 import { getCodesWithOutdatedDecoding, markDecodingCurrent } from '@/storage/locationRepository';
 import { getStoredRecords, type StoredRecord, updateDecodedNotams } from '@/storage/notamRepository';
-import type { Notam } from '@/domain/notam/notam';
 
 import { decodeRecords } from './decodeRecords';
 

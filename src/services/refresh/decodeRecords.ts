@@ -11,6 +11,7 @@ export async function decodeRecords(
   options: Omit<DecodeOptions, 'fetchedAt'>,
 ): Promise<DecodedRecord[]> {
   const decodedRecords: DecodedRecord[] = [];
+  // The caller has just parsed and compared the response, so the first record starts a new slice.
   let sliceStartMs = -Infinity;
   for (const { key, record, fetchedAt } of records) {
     if (performance.now() - sliceStartMs > MAX_SLICE_DURATION_MS) {

@@ -140,6 +140,25 @@ describe('route notifications', () => {
     expect(getTitles()).toEqual([]);
   });
 
+  it('posts none for a checklist alone', async () => {
+    const { runTask, getTitles } = await createBackgroundFixture();
+
+    await runTask(buildNotamRecord({ number: 'A0200/27', selectionCode: 'QKKKK', text: 'CHECKLIST' }));
+
+    expect(getTitles()).toEqual([]);
+  });
+
+  it('announces a NOTAM once the permission is granted', async () => {
+    const { context, runTask, getTitles } = await createBackgroundFixture();
+    context.notifier.setPermissionStatus('denied');
+    await runTask(RUNWAY_RECORD);
+    context.notifier.setPermissionStatus('granted');
+
+    await runTask();
+
+    expect(getTitles()).toEqual(['Home: 1 new NOTAM']);
+  });
+
   it('does not count an announced NOTAM again while it is unread', async () => {
     const { runTask, getTitles } = await createBackgroundFixture();
     await runTask(RUNWAY_RECORD);

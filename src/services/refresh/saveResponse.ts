@@ -36,7 +36,7 @@ export function saveResponse(context: ServiceContext, response: LocationResponse
     ]);
 
     await database.write(['notams'], async (orm) => {
-      // Read inside the transaction: a NOTAM that is committed after a route was left must be new to it.
+      // Later than `fetchedAt`: these NOTAMs must be new to a route that was left during their decoding.
       const now = clock.getNow();
       const { changedStates, droppedKeys } = reconcileNotams({ storedHeaders, changedHeaders, listing, now });
       await saveFetchOutcome(orm, [location], { failure: null, now: fetchedAt });
