@@ -6,12 +6,6 @@ import { addHoursToNow, NOW } from '@tests/support/factories';
 
 import { NativeDateTimeField } from './NativeDateTimeField';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 /** Returns the properties that the platform's native picker receives. */
 function openPicker(onChange = jest.fn()) {
   render(<NativeDateTimeField label="From" value={NOW} onChange={onChange} />);

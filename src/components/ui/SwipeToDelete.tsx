@@ -15,6 +15,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const OPEN_OFFSET = -96;
+/** With the library's default of 2, a slight movement of the finger cancels a tap or a long press. */
+const MIN_SWIPE_DISTANCE = 10;
 
 type SwipeRowInstance = SwipeRow<unknown>;
 
@@ -47,6 +49,7 @@ export function SwipeToDelete({
       rightOpenValue={OPEN_OFFSET}
       stopRightSwipe={OPEN_OFFSET * 1.4}
       recalculateHiddenLayout
+      directionalDistanceChangeThreshold={MIN_SWIPE_DISTANCE}
       swipeGestureBegan={() => setIsRevealed(true)}
       onRowDidClose={() => setIsRevealed(false)}
     >
