@@ -1,3 +1,5 @@
+import { union } from 'es-toolkit';
+
 import type { Airport, Fir } from '@/domain/airport/airport';
 import {
   airportDatabaseFileSchema,
@@ -16,13 +18,26 @@ import { parseWithSchema } from './parseWithSchema';
 const BORDER_TOLERANCE_NM = 3;
 const MAX_REPORTED_AIRPORT_COUNT = 20;
 
+/** Airports that a FIR's authority serves although they lie outside its boundary. */
+const DELEGATIONS = [
+  // Western Sahara lies in the Canarias FIR.
+  { firId: 'GMMM', icaos: ['GMMA', 'GMMH', 'GMML'] },
+  // New York's approach control extends under Boston Center.
+  { firId: 'KZNY', icaos: ['KBDR', 'KDXR', 'KHVN', 'KISP', 'KPOU', 'KSWF'] },
+  // Yonaguni lies in the Taipei FIR.
+  { firId: 'RJJJ', icaos: ['ROYN'] },
+];
+
 function assignFirs(airport: AirportWithoutFirs, firs: Fir[]): Airport {
   const firIds = findFirIds(firs, {
     shape: { paths: [[airport]], bufferNm: 0 },
     namedAirports: [],
     toleranceNm: BORDER_TOLERANCE_NM,
   });
-  return { ...airport, firIds };
+  const delegatedFirIds = DELEGATIONS.filter(({ icaos }) => icaos.includes(airport.icao)).map(
+    ({ firId }) => firId,
+  );
+  return { ...airport, firIds: union(firIds, delegatedFirIds) };
 }
 
 function assertFirCoverage(airports: Airport[]): void {

@@ -1,6 +1,6 @@
-import meta from '@assets/data/meta.json';
 import type { AirportDatabaseMeta } from '@/domain/airport/airport';
 import { DATABASE_FORMAT_VERSION, type AirportDatabaseFile } from '@/domain/airport/databaseFile';
+import meta from '@assets/data/meta.json';
 
 export const BUNDLED_META: AirportDatabaseMeta = meta;
 

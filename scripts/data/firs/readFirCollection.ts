@@ -15,8 +15,8 @@ function readJsonFile(path: string): unknown {
 }
 
 /**
- * Reads boundaries from another provider. Their codes must be in the FIR table: the NOTAM source answers a
- * code that it does not file under, such as the upper region EDUU, with an empty list instead of an error.
+ * Reads boundaries from another provider. Their codes must be in the FIR table: the NOTAM source files nothing
+ * under other codes, such as CZQO for Gander Oceanic, so a route would miss that FIR's NOTAMs.
  */
 export function readFirCollection(path: string): FirCollection {
   const collection = parseWithSchema(firCollectionSchema, readJsonFile(path), path);

@@ -42,7 +42,8 @@ export const NORTHERN_AFRICA_FIRS: FirDefinition[] = [
     id: 'HLLL',
     name: 'Tripoli',
     countries: ['Libya'],
-    outline: '3420N01130E 3420N02600E 2900N02600E 2900N01130E',
+    partialCountries: ['Niger', 'Chad'],
+    outline: '3420N01130E 3420N02600E 2200N02600E 2200N01130E',
   },
   {
     id: 'HSSS',
@@ -101,8 +102,8 @@ export const NORTHERN_AFRICA_FIRS: FirDefinition[] = [
     countries: ['Niger'],
     partialCountries: ['Mali', 'Burkina Faso'],
     outline: `
-      2500N00400W 2200N00600E 0900N00600E 0930N00240W 1030N00440W 1230N00440W 1500N00400W 1800N00500W
-      2130N00500W`,
+      2500N00400W 2200N00600E 0900N00600E 0930N00240W 1030N00440W 1230N00440W 1400N00330W 1530N00345W
+      1800N00500W 2130N00500W`,
   },
   // Includes Dakar Oceanic and the Abidjan sector.
   {
