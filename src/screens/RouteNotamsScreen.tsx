@@ -6,16 +6,18 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { useRouteBriefing } from '@/hooks/briefing/useRouteBriefing';
 import { useOpenRouteRefresh } from '@/hooks/refresh/useOpenRouteRefresh';
+import { useRoute } from '@/hooks/routes/useRoute';
 import type { ScreenProps } from '@/navigation/screenParams';
 
 export function RouteNotamsScreen({ route: { params } }: ScreenProps<'RouteNotams'>): ReactNode {
   const query = useRouteBriefing(params.routeId);
+  const routeName = useRoute(params.routeId).data?.name;
   useOpenRouteRefresh(params.routeId);
 
   if (query.isSuccess && query.data)
     return <RouteBriefingView key={query.data.route.id} briefing={query.data} />;
   return (
-    <Screen title="NOTAMs" titleVariant="heading">
+    <Screen title={routeName ?? 'NOTAMs'} titleVariant="heading">
       <QueryState query={query} subject="this route">
         {() => <DeletedRouteState />}
       </QueryState>

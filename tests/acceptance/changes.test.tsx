@@ -2,15 +2,23 @@ import { screen } from '@testing-library/react-native';
 
 import { MS_PER_HOUR } from '@/domain/time/time';
 import { chooseMenuAction, getRowName, openHomeRoute, renderOpenRoute } from '@tests/support/notamScreens';
-import { buildSuccessorRecord, RUNWAY_RECORD, TAXIWAY_RECORD } from '@tests/support/refreshFixtures';
+import {
+  buildSuccessorRecord,
+  getSortedIds,
+  type LoadedRoute,
+  RUNWAY_RECORD,
+  TAXIWAY_RECORD,
+} from '@tests/support/refreshFixtures';
 import { applyExternalChange, pressControl } from '@tests/support/renderApp';
 
 const NEW_ROW_NAME = getRowName(RUNWAY_RECORD, 'New');
 
 describe('a new NOTAM', () => {
+  let loadedRoute: LoadedRoute;
+
   beforeEach(async () => {
-    const { refreshWith } = await renderOpenRoute([TAXIWAY_RECORD]);
-    await applyExternalChange(() => refreshWith([TAXIWAY_RECORD, RUNWAY_RECORD]));
+    loadedRoute = await renderOpenRoute([TAXIWAY_RECORD]);
+    await applyExternalChange(() => loadedRoute.refreshWith([TAXIWAY_RECORD, RUNWAY_RECORD]));
     await screen.findByRole('button', { name: 'Changes: 1 new' });
   });
 
@@ -30,6 +38,15 @@ describe('a new NOTAM', () => {
     await pressControl('List', 'radio');
 
     expect(await screen.findByRole('button', { name: NEW_ROW_NAME })).toBeOnTheScreen();
+  });
+
+  it('stays new after Back ends selection mode', async () => {
+    await chooseMenuAction('Select NOTAMs');
+
+    await pressControl('Back');
+
+    const { items } = await loadedRoute.loadBriefing();
+    expect(getSortedIds(items.filter(({ isNew }) => isNew))).toEqual([RUNWAY_RECORD.number]);
   });
 
   it('is no longer new after the route is left', async () => {

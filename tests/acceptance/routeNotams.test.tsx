@@ -97,7 +97,7 @@ describe('Route NOTAMs', () => {
     const { context } = await renderOpenRoute([TAXIWAY_RECORD]);
     context.notamSource.addRecord(RUNWAY_RECORD);
 
-    fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1)!, 'refresh');
+    await applyExternalChange(() => fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1)!, 'refresh'));
 
     expect(await screen.findByText('A0102/27')).toBeOnTheScreen();
   });

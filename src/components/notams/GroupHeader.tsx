@@ -65,7 +65,7 @@ export function GroupHeader(props: GroupHeaderProps): ReactNode {
 
   return (
     <View
-      className="mx-2 rounded-control border border-stroke bg-solid px-[11px]"
+      className="mx-2 -mt-px rounded-control border border-stroke bg-solid px-[11px]"
       style={{ boxShadow: SHADOWS.floating }}
     >
       {header}

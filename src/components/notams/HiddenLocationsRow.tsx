@@ -12,7 +12,7 @@ import { formatCount } from '@/domain/text/formatCount';
 export function HiddenLocationsRow({ sections }: { sections: LocationSection[] }): ReactNode {
   const hiddenCount = sumBy(sections, (section) => section.hiddenCount);
   return (
-    <View accessible className="items-center gap-1 px-4 pb-3 pt-8">
+    <View accessible className="items-center gap-1 pb-3 pt-8">
       <GradientTile icon="eye-off" gradient="information" />
       <Text variant="headline" className="mt-2 text-center">
         No matches at {formatLocationCodes(sections.map(({ location }) => location))}

@@ -9,6 +9,7 @@ import { GradientTile } from '@/components/ui/Tile';
 import { getPreviewText } from '@/domain/list/displayText';
 import { CATEGORY_LABELS, SEVERITY_LABELS } from '@/domain/list/labels';
 import { formatValidity } from '@/domain/list/validity';
+import { formatLocationCodes } from '@/domain/location/failureMessages';
 import type { NamedLocation } from '@/domain/location/location';
 import { formatLimits } from '@/domain/notam/limits';
 import type { Notam } from '@/domain/notam/notam';
@@ -25,12 +26,19 @@ export interface NotamCardProps extends SelectionProps {
   notam: Notam;
   location: NamedLocation;
   now: Timestamp;
+  /** Copies of the notice that the list merged into this card. */
+  copies?: Notam[];
   isNew?: boolean;
   isDuringFlight?: boolean;
   /** A remark from the surrounding screen, such as why the NOTAM does not apply to the flight. */
   note?: string | null;
   /** Replaces the text preview. */
   children?: ReactNode;
+}
+
+function describeOtherLocations(notam: Notam, copies: Notam[]): string | null {
+  const locations = copies.flatMap(({ location }) => (location === notam.location ? [] : { code: location }));
+  return locations.length > 0 ? `Also for ${formatLocationCodes(locations)}` : null;
 }
 
 function Fact({ icon, text, tone = 'secondary' }: { icon: IconName; text: string; tone?: Tone }): ReactNode {
@@ -45,13 +53,24 @@ function Fact({ icon, text, tone = 'secondary' }: { icon: IconName; text: string
 }
 
 export const NotamCard = memo(function NotamCard(props: NotamCardProps): ReactNode {
-  const { notam, location, now, isNew, isDuringFlight, note, children, ...selectionProps } = props;
+  const {
+    notam,
+    location,
+    now,
+    copies = [],
+    isNew,
+    isDuringFlight,
+    note,
+    children,
+    ...selectionProps
+  } = props;
   const timeZone = useLocalTimeZone(location);
   const statusBadge = getStatusBadge(notam, now);
   const colorSeverity = getColorSeverity(notam, now);
   const validity = formatValidity(notam, { now, timeZone });
   const schedule = notam.schedule && `${notam.schedule} (UTC)`;
   const limits = formatLimits(notam);
+  const otherLocations = describeOtherLocations(notam, copies);
 
   return (
     <NotamTouchable
@@ -65,6 +84,7 @@ export const NotamCard = memo(function NotamCard(props: NotamCardProps): ReactNo
         validity,
         schedule,
         limits,
+        otherLocations,
       ]}
       className={`gap-2.5 rounded-card p-3.5 ${getSelectionClasses(props.isSelected === true)}`}
       accessoryClassName="right-1 top-2"
@@ -100,6 +120,7 @@ export const NotamCard = memo(function NotamCard(props: NotamCardProps): ReactNo
         </Text>
         {schedule ? <Fact icon="repeat" text={schedule} /> : null}
         {limits ? <Fact icon="swap-vertical" text={limits} /> : null}
+        {otherLocations ? <Fact icon="copy-outline" text={otherLocations} /> : null}
       </View>
       {note ? <Fact icon="information-circle" text={note} tone="accent" /> : null}
     </NotamTouchable>

@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { LocationNotice } from '@/components/briefing/LocationNotice';
+import { Banner } from '@/components/ui/Banner';
 import type { ListRow, RowPosition } from '@/domain/list/listRows';
 import type { ListEntry } from '@/domain/list/sections';
 import type { LocationId } from '@/domain/location/location';
+import { describeEmptyResult } from '@/domain/location/sourceMessages';
 import type { Timestamp } from '@/domain/time/time';
 import type { NotamSelection } from '@/hooks/notams/useNotamSelection';
 
@@ -28,10 +30,11 @@ interface NotamListRowProps {
 }
 
 function getCardProps(entry: ListEntry, { now, selection }: NotamListRowProps): NotamCardProps {
-  const { notam, location, isNew } = entry.item;
+  const { notam, location, copies, isNew } = entry.item;
   return {
     notam,
     location,
+    copies,
     now,
     isNew,
     isDuringFlight: entry.isActiveDuringFlight && entry.exclusion === null,
@@ -74,6 +77,12 @@ export function NotamListRow(props: NotamListRowProps): ReactNode {
       return (
         <View className="pb-2.5">
           <LocationNotice location={row.location} onRetry={() => onRetry(row.location)} />
+        </View>
+      );
+    case 'mergedNotice':
+      return (
+        <View className="pb-2.5">
+          <Banner tone="secondary" icon="copy-outline" message={describeEmptyResult(row.location)} />
         </View>
       );
     case 'hiddenLocations':

@@ -26,7 +26,7 @@ export function RouteBriefingView({ briefing }: { briefing: RouteBriefing }): Re
   const [isSharing, setIsSharing] = useState(false);
   const filteredItems = useMemo(() => applyFilter(items, route.filter, now), [items, route.filter, now]);
   const { query, setQuery, visibleItems } = useQuickSearch(filteredItems);
-  useMarkViewedOnLeave(route.id);
+  useMarkViewedOnLeave(route.id, { isRemovalPrevented: selectedKeys !== null });
 
   return (
     <Screen

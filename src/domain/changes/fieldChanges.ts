@@ -2,7 +2,7 @@ import { formatEnd, formatStart, type ValidityOptions } from '@/domain/list/vali
 import { formatLimits } from '@/domain/notam/limits';
 import type { Notam } from '@/domain/notam/notam';
 
-export interface FieldChange {
+interface FieldChange {
   label: string;
   previousValue: string;
   currentValue: string;

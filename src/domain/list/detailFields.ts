@@ -9,14 +9,14 @@ import type { Timestamp } from '@/domain/time/time';
 
 import { formatEnd, formatStart } from './validity';
 
-export interface DetailField {
+interface DetailField {
   label: string;
   value: string;
   /** Secondary lines under the value. */
   notes: string[];
 }
 
-export interface DetailFieldOptions {
+interface DetailFieldOptions {
   location: NamedLocation;
   firName: string | null;
   /** Adds local times. */

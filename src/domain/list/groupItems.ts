@@ -4,7 +4,7 @@ import { type Notam, SEVERITY_RANK } from '@/domain/notam/notam';
 import { getNotamStatus, isCurrentStatus, type NotamStatus } from '@/domain/notam/status';
 import type { Timestamp } from '@/domain/time/time';
 
-export interface LocationGroup {
+interface LocationGroup {
   location: BriefingLocation;
   items: BriefingItem[];
 }

@@ -1,6 +1,6 @@
 export type KeywordKind = 'unavailable' | 'warning' | 'itemLabel';
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   /** Null for ordinary text. */
   kind: KeywordKind | null;

@@ -34,8 +34,12 @@ function describeRow(row: ListRow): string {
   return row.type === 'notam' ? row.entry.item.notam.notamId : row.key.replace('airport:', '');
 }
 
-function listRows(items: BriefingItem[], options: Partial<ListRowOptions & SectionOptions> = {}): string[] {
-  const briefing = { locations: [HEATHROW, ZURICH], items };
+function listRows(
+  items: BriefingItem[],
+  options: Partial<ListRowOptions & SectionOptions> = {},
+  locations = [HEATHROW, ZURICH],
+): string[] {
+  const briefing = { locations, items };
   const sections = buildSections(briefing, { visibleItems: items, route: null, now: NOW, ...options });
   return buildListRows(sections, { layout: 'grouped', toggledRowKeys: [], now: NOW, ...options }).map(
     describeRow,
@@ -74,6 +78,12 @@ describe('buildListRows', () => {
       'TODAY',
       'TOMORROW',
     ]);
+  });
+
+  it('reports the NOTAMs of a location that are listed under another', () => {
+    const location = { ...ZURICH, mergedNotamCount: 2 };
+
+    expect(listRows([EARLIER], {}, [location])).toEqual(['header:LSZH', 'EARLIER', 'mergedNotice:LSZH']);
   });
 
   it('collapses a checklist without a flight', () => {

@@ -14,6 +14,7 @@ export type ListRow = { key: string } & (
   | { type: 'notam'; entry: ListEntry; position: RowPosition }
   | { type: 'exclusions'; group: RowGroup; isExpanded: boolean; position: RowPosition }
   | { type: 'locationNotice'; location: BriefingLocation }
+  | { type: 'mergedNotice'; location: BriefingLocation }
   | { type: 'hiddenLocations'; sections: LocationSection[] }
 );
 
@@ -42,18 +43,23 @@ function buildExclusionRows(group: RowGroup, toggledRowKeys: readonly string[]):
   ];
 }
 
-function buildBodyRows(group: RowGroup, toggledRowKeys: readonly string[]): ListRow[] {
-  const { heading, shownEntries, excludedEntries } = group;
-  if (typeof heading !== 'string' && group.totalCount === 0) {
-    return [{ type: 'locationNotice', key: `locationNotice:${group.key}`, location: heading }];
-  }
+function buildNoticeRows({ key, heading: location, totalCount }: RowGroup): ListRow[] {
+  if (typeof location === 'string') return [];
+  if (totalCount === 0) return [{ type: 'locationNotice', key: `locationNotice:${key}`, location }];
+  return location.mergedNotamCount > 0
+    ? [{ type: 'mergedNotice', key: `mergedNotice:${key}`, location }]
+    : [];
+}
 
+function buildBodyRows(group: RowGroup, toggledRowKeys: readonly string[]): ListRow[] {
+  const { shownEntries, excludedEntries } = group;
   const lastIndex = shownEntries.length + excludedEntries.length - 1;
   return [
     ...shownEntries.map((entry, index) =>
       createNotamRow(entry, { isFirst: index === 0, isLast: index === lastIndex }),
     ),
     ...buildExclusionRows(group, toggledRowKeys),
+    ...buildNoticeRows(group),
   ];
 }
 

@@ -27,6 +27,15 @@ describe('formatLocalTime', () => {
     expect(formatLocalTime(Date.parse('2027-03-01T09:00Z'), 'Asia/Kolkata')?.utcOffset).toBe('UTC+5:30');
   });
 
+  it('reads a 12-hour time from a platform that ignores hourCycle', () => {
+    const { DateTimeFormat } = Intl;
+    jest
+      .spyOn(Intl, 'DateTimeFormat')
+      .mockImplementation((locale, options) => new DateTimeFormat(locale, { ...options, hourCycle: 'h12' }));
+
+    expect(formatLocalTime(Date.parse('2027-03-01T09:00Z'), 'Asia/Tokyo')?.utcOffset).toBe('UTC+9');
+  });
+
   it('returns null for an unknown zone', () => {
     expect(formatLocalTime(0, 'Invalid/Zone')).toBeNull();
   });

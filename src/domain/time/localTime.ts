@@ -38,8 +38,8 @@ const NUMERIC_FORMAT: Intl.DateTimeFormatOptions = {
   hourCycle: 'h23',
 };
 
-/** Example: `10/26/2026, 23:00`. A 12-hour time does not match. */
-const FORMATTED_DATE_TIME = /^(\d+)\/(\d+)\/(\d{4})\D+(\d+):(\d+)$/;
+/** Example: `10/26/2026, 23:00`, or `10/26/2026, 11:00 PM` where the platform ignores `hourCycle`. */
+const FORMATTED_DATE_TIME = /^(\d+)\/(\d+)\/(\d{4})\D+(\d+):(\d+)\s?([AP]M)?$/;
 
 /** Memoized because constructing a formatter is slow. Null when the platform rejects every name of the zone. */
 const getFormatter = memoize((timeZone: string): Intl.DateTimeFormat | null => {
@@ -53,14 +53,20 @@ const getFormatter = memoize((timeZone: string): Intl.DateTimeFormat | null => {
   return null;
 });
 
+function getHourOfDay(hour: number, dayPeriod: string | undefined): number {
+  // Some ICU versions format midnight as hour 24.
+  if (dayPeriod === undefined) return hour % 24;
+  return (hour % 12) + (dayPeriod === 'PM' ? 12 : 0);
+}
+
 /** The offset of `timeZone` at `timestamp`, positive east of Greenwich. Null when the zone is unavailable. */
-export function getUtcOffsetMinutes(timestamp: Timestamp, timeZone: string): number | null {
+function getUtcOffsetMinutes(timestamp: Timestamp, timeZone: string): number | null {
   const match = getFormatter(timeZone)?.format(timestamp).match(FORMATTED_DATE_TIME);
   if (!match) return null;
 
-  const [, month, day, year, hour, minute] = match;
-  // Some ICU versions format midnight as hour 24.
-  const wallClock = Date.UTC(Number(year), Number(month) - 1, Number(day), Number(hour) % 24, Number(minute));
+  const [, month, day, year, hour, minute, dayPeriod] = match;
+  const hourOfDay = getHourOfDay(Number(hour), dayPeriod);
+  const wallClock = Date.UTC(Number(year), Number(month) - 1, Number(day), hourOfDay, Number(minute));
   return wallClock / MS_PER_MINUTE - Math.floor(timestamp / MS_PER_MINUTE);
 }
 
@@ -72,7 +78,7 @@ function formatUtcOffset(offsetMinutes: number): string {
   return `UTC${sign}${hourCount}${minuteCount > 0 ? `:${minuteCount}` : ''}`;
 }
 
-export interface LocalTime {
+interface LocalTime {
   /** Example: `26 Oct 23:00`, with the year under the rule of `formatUtcDate`. */
   dateTime: string;
   utcOffset: string;

@@ -10,11 +10,10 @@ import {
   startWithSampleRoute,
   swipeLeft,
 } from '@tests/browser/notamActions';
+import { chooseLocation } from '@tests/browser/routeActions';
 
-async function lookUpLocation(page: Page, code: string): Promise<void> {
-  await clickButton(page, /^Look up/);
-  await page.getByPlaceholder('Search by code, name or city').fill(code);
-  await clickButton(page, new RegExp(`^${code}, `));
+function lookUpLocation(page: Page, code: string): Promise<void> {
+  return chooseLocation(page, 'Look up an airport or FIR', code);
 }
 
 test('detail', async ({ page }) => {

@@ -1,3 +1,4 @@
+import { MS_PER_HOUR } from '@/domain/time/time';
 import { captureScreen, clickButton, test } from '@tests/browser/fixtures';
 import {
   clickOption,
@@ -6,8 +7,6 @@ import {
   scrollDown,
   startWithSampleRoute,
 } from '@tests/browser/notamActions';
-
-const MS_PER_HOUR = 3_600_000;
 
 test.beforeEach(({ page }) => startWithSampleRoute(page));
 
@@ -36,9 +35,13 @@ test('filters and search', async ({ page }) => {
   await openSampleRoute(page);
   await clickButton(page, 'Filters');
   await clickOption(page, 'checkbox', /^Runway, /);
+  await clickOption(page, 'checkbox', /^Aerodrome, /);
   await clickOption(page, 'checkbox', 'Custom');
   await page.getByText('Hide expired').scrollIntoViewIfNeeded();
   await captureScreen(page, 'filters-custom-window');
+  await page.locator('input[type=datetime-local]').last().fill('2027-03-01T06:00');
+  await page.getByText('The end must be after the start').waitFor();
+  await captureScreen(page, 'filters-invalid-window');
   await clickOption(page, 'checkbox', '24 h');
   await captureScreen(page, 'filters', { isFullScreen: true });
   await clickButton(page, /^Apply/);
@@ -55,6 +58,10 @@ test('filters and search', async ({ page }) => {
 test('flight and selection', async ({ page }) => {
   await openSampleRoute(page);
   await clickButton(page, /^Flight details/);
+  await page.locator('input[type=datetime-local]').fill('2027-03-01T21:45');
+  await page.getByLabel('Duration').fill('1h35');
+  await page.getByLabel('Highest level').fill('FL350');
+  await clickOption(page, 'radio', 'IFR');
   await clickButton(page, 'Save flight');
   await page.getByText('During your flight').first().waitFor();
   await captureScreen(page, 'notams-flight');
@@ -76,14 +83,16 @@ test('flight and selection', async ({ page }) => {
   await captureScreen(page, 'notams-flight-ended-stale');
 });
 
-test('offline, failed and loading', async ({ page }) => {
+test('loading and unreadable', async ({ page }) => {
   await page.evaluate(() => clearwayDev.setDatabaseFault('hanging'));
   await openSampleRoute(page);
   await captureScreen(page, 'notams-loading');
   await page.evaluate(() => clearwayDev.setDatabaseFault('failing'));
   await captureScreen(page, 'notams-read-error');
-  await page.evaluate(() => clearwayDev.setDatabaseFault(null));
-  await clickButton(page, 'Try again');
+});
+
+test('offline, failed, empty and deleted', async ({ page }) => {
+  await openSampleRoute(page);
   await page.evaluate(() => clearwayDev.network.setAirplaneMode(true));
   await captureScreen(page, 'notams-offline');
   await page.evaluate((durationMs) => {
@@ -93,4 +102,20 @@ test('offline, failed and loading', async ({ page }) => {
   }, 3 * MS_PER_HOUR);
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await captureScreen(page, 'notams-failed');
+  await clickButton(page, 'Route menu');
+  await clickButton(page, 'Changes');
+  await captureScreen(page, 'changes-unconfirmed');
+  await clickButton(page, 'Back');
+  await getNotamRows(page).first().click();
+  await page.evaluate(async () => {
+    await clearwayDev.context.database.write(['notams'], (orm) => orm.run('DELETE FROM notams'));
+  });
+  await captureScreen(page, 'detail-missing');
+  await clickButton(page, 'Back');
+  await captureScreen(page, 'notams-empty');
+  await page.evaluate(async () => {
+    await clearwayDev.context.database.write(['routes'], (orm) => orm.run('DELETE FROM routes'));
+  });
+  await page.getByText('This route was deleted').waitFor();
+  await captureScreen(page, 'notams-deleted-route');
 });
