@@ -71,7 +71,7 @@ export function decodeNotam(
     referencedNotamId,
     isDecoded,
   });
-  // Fields are copied by name: spreading the parts adds a tenth to the decoding time.
+  // Fields are copied by name: spreading several objects into one is measurably slower.
   return {
     key: getNotamKey(record, location),
     duplicateKey: getDuplicateKey(record, message, { effectiveStart, effectiveEnd, schedule, body }),

@@ -43,7 +43,7 @@ const SUMMARY_RULES: ((notice: Notice) => Headline | null)[] = [
 const CHECKLIST_OPENING = /^(?:NOTAM )?CHECK ?LIST(?:$| YEAR)/;
 
 /** Examples: `CHECKLIST`, `YEAR=2027`, `0012 0034`. */
-const CHECKLIST_CONTENT = /CHECK|YEAR|\d{4} \d{4}/;
+const CHECKLIST_CONTENT = /CHECK|LIST OF|YEAR|\d{4} \d{4}/;
 
 /** Checklists are collapsed and raise no alert, so the Q-code alone is not trusted. */
 function isChecklist({ opening, subjectCode }: Notice): boolean {
