@@ -100,7 +100,7 @@ describe('sharing a briefing', () => {
     const shareText = jest.spyOn((await openRoute({ flight: FLIGHT })).shareSheet, 'shareText');
 
     await chooseMenuAction('Share briefing');
-    fireEvent(await screen.findByRole('switch', { name: 'Include everything' }), 'valueChange', true);
+    fireEvent(await screen.findByLabelText('Include everything'), 'valueChange', true);
     await pressControl('As text');
 
     expect(shareText.mock.lastCall?.[0].message).toContain('TWY A CLSD');

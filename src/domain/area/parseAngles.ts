@@ -39,7 +39,7 @@ const NOTATIONS: Notation[] = [
 ];
 
 /** Unsigned degrees. */
-export interface ParsedAngles extends Position {
+interface ParsedAngles extends Position {
   /** The index in `latitudeText` at which the latitude starts. */
   latitudeIndex: number;
 }

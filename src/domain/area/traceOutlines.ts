@@ -8,7 +8,7 @@ import {
 
 export type ArcDirection = 'clockwise' | 'counterclockwise' | 'shortest';
 
-export interface Arc {
+interface Arc {
   center: Position;
   start: Position;
   end: Position;

@@ -3,7 +3,7 @@ import type { Timestamp } from '@/domain/time/time';
 
 import type { Notam } from './notam';
 
-export type NotamStatusKind =
+type NotamStatusKind =
   'active' | 'possiblyActive' | 'betweenPeriods' | 'future' | 'expired' | 'cancelled' | 'replaced';
 
 export interface NotamStatus {

@@ -3,7 +3,7 @@ import type { Period, Timestamp } from '@/domain/time/time';
 
 import { expandSchedule, findFirstPeriod } from './expandSchedule';
 
-export type NotamTiming = Pick<
+type NotamTiming = Pick<
   Notam,
   'effectiveStart' | 'hasUnreadableStart' | 'effectiveEnd' | 'isEstimatedEnd' | 'schedule' | 'parsedSchedule'
 >;
@@ -17,7 +17,7 @@ export function getValidity(notam: NotamTiming): Period {
 }
 
 /** The part of `range` in which `notam` is in force, or null when there is none. */
-export function clipToValidity(notam: NotamTiming, range: Period): Period | null {
+function clipToValidity(notam: NotamTiming, range: Period): Period | null {
   const validity = getValidity(notam);
   const startAt = Math.max(range.startAt, validity.startAt);
   const endAt = Math.min(range.endAt, validity.endAt);

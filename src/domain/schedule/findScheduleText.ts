@@ -2,7 +2,7 @@ import { takeRightWhile } from 'es-toolkit';
 
 import { tokenizeSchedule } from './tokenizeSchedule';
 
-export interface ScheduleSources {
+interface ScheduleSources {
   /** The source's structured `schedule` field. */
   scheduleField?: string | null;
   itemD?: string | null;
