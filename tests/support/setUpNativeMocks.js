@@ -47,3 +47,21 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
     default: (key, message) => key === 'interaction-manager-deprecated' || warnOnce(key, message),
   };
 });
+
+// Spring frames, the list's batching timer and toasts all update state outside the test's own `act` calls.
+jest.mock('react-native/Libraries/Animated/Animated', () => {
+  const animated = jest.requireActual('react-native/Libraries/Animated/Animated').default;
+  const { spring } = jest.requireActual('react-native/Libraries/Animated/AnimatedMock').default;
+  return { __esModule: true, default: Object.assign(animated, { spring }) };
+});
+require('react-native').VirtualizedList.prototype._scheduleCellsToRenderUpdate = () => {};
+const Toast = require('react-native-toast-message').default;
+
+const { show: showToast } = Toast;
+Toast.show = (options) => act(() => showToast(options));
+
+// The testing library recognizes a switch by the iOS host component's name only.
+jest.mock('react-native/Libraries/Components/Switch/Switch', () => ({
+  __esModule: true,
+  default: (props) => require('react/jsx-runtime').jsx('RCTSwitch', { role: 'switch', ...props }),
+}));
