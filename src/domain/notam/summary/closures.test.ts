@@ -32,6 +32,12 @@ it.each(['RWY 09/27 AND RWY 14/32 CLSD', 'RWY 09/27 CLSD. RWY 14/32 CLSD.'])(
   },
 );
 
+it.each(['H', 'W', 'G', 'U', 'T'])('reads a designator with the suffix %s', (suffix) => {
+  expect(decodeText(`RWY 01${suffix}/19${suffix} CLSD`).summary).toBe(
+    `Runway 01${suffix}/19${suffix} closed`,
+  );
+});
+
 it('puts a full closure before a partial one', () => {
   expect(decodeText('RWY 09/27 W 300M CLSD. RWY 14/32 CLSD')).toMatchObject({
     summary: 'Runway 14/32 closed, and more',

@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 
 /** One end or both. Examples: `09`, `9L/27R`, `07C/RWY25C`, `17W-35W`. */
-const DESIGNATOR = /\d\d?[LRCWGTU]?(?: ?[/-] ?(?:RWY ?)?\d\d?[LRCWGTU]?)?\b/;
+const DESIGNATOR = /\d\d?[LRCGHSTUW]?(?: ?[/-] ?(?:RWY ?)?\d\d?[LRCGHSTUW]?)?\b/;
 /** Examples: `RWY `, `RUNWAYS `, `PISTE `, `RWY-`. */
 const RUNWAY_NOUN = /\b(?:RWYS?|RUNWAYS?|PIST[AE]S?)[ :-]{0,3}/;
 
