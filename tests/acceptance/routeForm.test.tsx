@@ -48,7 +48,7 @@ function findFirChip(firId: string) {
 }
 
 async function turnSwitchOn(name: string): Promise<void> {
-  await applyExternalChange(() => fireEvent(screen.getByRole('switch', { name }), 'valueChange', true));
+  await applyExternalChange(() => fireEvent(screen.getByLabelText(name), 'valueChange', true));
 }
 
 async function saveForm(): Promise<Route> {

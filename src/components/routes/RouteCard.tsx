@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Badge, type BadgeProps } from '@/components/ui/Badge';
@@ -14,6 +14,7 @@ import { describeRoute } from '@/domain/route/describeRoute';
 import type { Route } from '@/domain/route/route';
 import { getRouteStatus, type RouteBadge, type RouteStatus } from '@/domain/route/routeStatus';
 import { useRefreshProgress } from '@/hooks/refresh/useRefreshProgress';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNow } from '@/hooks/useNow';
 
@@ -46,6 +47,19 @@ function getAccessibilityLabel(
   ]).join(', ');
 }
 
+/** Puts `trailing` at the end of the line, or below it when the text is large. */
+function CardLine({ trailing, children }: PropsWithChildren<{ trailing: ReactNode }>): ReactNode {
+  const hasLargeText = useHasLargeText();
+  return (
+    <View className={hasLargeText ? 'flex-col gap-1' : 'flex-row gap-2'}>
+      <View className={hasLargeText ? 'flex-none' : 'flex-1'}>{children}</View>
+      <View className={hasLargeText ? 'flex-row items-baseline gap-2' : 'flex-col items-end justify-center'}>
+        {trailing}
+      </View>
+    </View>
+  );
+}
+
 interface RouteCardProps {
   summary: RouteSummary;
   isDragged: boolean;
@@ -62,6 +76,21 @@ export function RouteCard({ summary, isDragged, onDragStart, onOpenMenu }: Route
     progress: useRefreshProgress(locations),
   });
   const { icon, gradient } = ROUTE_APPEARANCES[route.geometry.type];
+  const count = (
+    <>
+      <Text variant="heading" tone={status.countLabel ? 'primary' : 'secondary'}>
+        {status.countLabel ?? '–'}
+      </Text>
+      <Text variant="footnote" tone="secondary">
+        {status.countCaption}
+      </Text>
+    </>
+  );
+  const age = (
+    <Text variant="caption" tone="secondary" className="mt-auto py-0.5">
+      {status.ageLabel}
+    </Text>
+  );
 
   return (
     <View className={isDragged ? 'rounded-card border border-accent bg-solid' : CARD_CLASSES}>
@@ -72,36 +101,25 @@ export function RouteCard({ summary, isDragged, onDragStart, onOpenMenu }: Route
         delayLongPress={DRAG_DELAY_MS}
         className="gap-3 p-4"
       >
-        <View className="flex-row items-center gap-3">
-          <GradientTile icon={icon} gradient={gradient} />
-          <View className="flex-1">
-            <View className="flex-row items-center gap-3">
-              <Text variant="headline" numberOfLines={3} className="flex-1">
-                {route.name}
-              </Text>
-              <Text variant="heading" tone={status.countLabel ? 'primary' : 'secondary'}>
-                {status.countLabel ?? '–'}
-              </Text>
-            </View>
-            <View className="flex-row items-baseline gap-2">
-              <Text variant="code" tone="secondary" className="flex-1 tracking-[-0.4px]">
+        <CardLine trailing={count}>
+          <View className="flex-row items-center gap-3">
+            <GradientTile icon={icon} gradient={gradient} />
+            <View className="flex-1 gap-0.5">
+              <Text variant="headline">{route.name}</Text>
+              <Text variant="code" tone="secondary" className="tracking-[-0.4px]">
                 {describeRoute(route).replace(' nm', `${NO_BREAK_SPACE}nm`)}
               </Text>
-              <Text variant="footnote" tone="secondary">
-                {status.countCaption}
-              </Text>
             </View>
           </View>
-        </View>
-        <View className="flex-row items-end gap-2 pr-8">
-          <View className="flex-1 flex-row flex-wrap gap-1.5">
-            {status.badges.map(({ kind, label }) => (
-              <Badge key={label} label={label} {...BADGE_APPEARANCES[kind]} />
-            ))}
-          </View>
-          <Text variant="caption" tone="secondary" className="py-0.5">
-            {status.ageLabel}
-          </Text>
+        </CardLine>
+        <View className="pr-8">
+          <CardLine trailing={age}>
+            <View className="flex-row flex-wrap gap-1.5">
+              {status.badges.map(({ kind, label }) => (
+                <Badge key={label} label={label} {...BADGE_APPEARANCES[kind]} />
+              ))}
+            </View>
+          </CardLine>
         </View>
       </Touchable>
       <View className="absolute bottom-[5px] right-1">

@@ -12,7 +12,7 @@ export const MAX_QUERY_LENGTH = 100;
 /** A lower rank is listed first. */
 const RANKS = { large: 0, fir: 1, medium: 2, small: 3, other: 4 };
 
-export interface SearchEntry extends LocationId {
+interface SearchEntry extends LocationId {
   rank: number;
   /** Orders the airports of one rank. */
   longestRunwayFt: number;

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 
+import { corridorArbitrary } from '@tests/support/corridorArbitrary';
+
 import { type BoundingBox, getCoveringBoxes } from './boundingBox';
-import { getDestination, type Position } from './sphere';
+import type { Position } from './sphere';
 
 function isCovered(boxes: BoundingBox[], { lat, lon }: Position): boolean {
   return boxes.some(
@@ -23,21 +25,9 @@ describe('getCoveringBoxes', () => {
   });
 
   it('covers every position on the edge of a corridor', () => {
-    const corridors = fc.record({
-      lat: fc.integer({ min: -89, max: 89 }),
-      lon: fc.integer({ min: -180, max: 180 }),
-      bearing: fc.nat(359),
-      lengthNm: fc.nat(5000),
-      bufferNm: fc.integer({ min: 1, max: 500 }),
-    });
     fc.assert(
-      fc.property(corridors, fc.nat(100), fc.nat(359), (corridor, alongTrackPercent, offsetBearing) => {
-        const { bearing, lengthNm, bufferNm, ...start } = corridor;
-        const trackPosition = getDestination(start, bearing, (lengthNm * alongTrackPercent) / 100);
-
-        const boxes = getCoveringBoxes([start, getDestination(start, bearing, lengthNm)], bufferNm);
-
-        expect(isCovered(boxes, getDestination(trackPosition, offsetBearing, bufferNm))).toBe(true);
+      fc.property(corridorArbitrary, ({ path, bufferNm, position }) => {
+        expect(isCovered(getCoveringBoxes(path, bufferNm), position)).toBe(true);
       }),
     );
   });

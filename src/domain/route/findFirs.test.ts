@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import fc from 'fast-check';
 
 import type { Fir } from '@/domain/airport/airport';
-import { getDestination } from '@/domain/geo/sphere';
+import { corridorArbitrary } from '@tests/support/corridorArbitrary';
 
 import { findFirIds } from './findFirs';
 
@@ -139,23 +139,13 @@ describe('findFirIds', () => {
         buildFir(getCellId(lat, lon), [lat, lon, lat + cellSize, lon + cellSize]),
       ),
     );
-    const corridors = fc.record({
-      lat: fc.integer({ min: -89, max: 89 }),
-      lon: fc.integer({ min: -180, max: 179 }),
-      bearing: fc.nat(359),
-      lengthNm: fc.nat(9000),
-      bufferNm: fc.integer({ min: 1, max: 500 }),
-    });
     fc.assert(
-      fc.property(corridors, fc.nat(100), fc.nat(359), (corridor, alongTrackPercent, offsetBearing) => {
-        const { bearing, lengthNm, bufferNm, ...start } = corridor;
-        const shape = { paths: [[start, getDestination(start, bearing, lengthNm)]], bufferNm };
-        const trackPosition = getDestination(start, bearing, (lengthNm * alongTrackPercent) / 100);
-        const { lat, lon } = getDestination(trackPosition, offsetBearing, bufferNm);
+      fc.property(corridorArbitrary, ({ path, bufferNm, position }) => {
+        const shape = { paths: [path], bufferNm };
 
         const firIds = findFirIds(worldGrid, { shape, namedAirports: [], toleranceNm: 0.5 });
 
-        expect(firIds).toContain(getCellId(lat, lon));
+        expect(firIds).toContain(getCellId(position.lat, position.lon));
       }),
     );
   });

@@ -5,7 +5,7 @@ import { formatInteger } from '@/domain/text/formatCount';
 
 import type { RouteGeometry } from './route';
 
-export const MAX_NEARBY_AIRPORT_COUNT = 50;
+const MAX_NEARBY_AIRPORT_COUNT = 50;
 
 export type AirportPoint = Pick<Airport, 'icao' | 'lat' | 'lon' | 'size'>;
 

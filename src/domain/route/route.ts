@@ -13,13 +13,13 @@ export interface FlightPathGeometry {
   includeEnRouteAirports: boolean;
 }
 
-export interface AirportRadiusGeometry {
+interface AirportRadiusGeometry {
   type: 'airportRadius';
   centerIcao: string;
   radiusNm: number;
 }
 
-export interface AirportListGeometry {
+interface AirportListGeometry {
   type: 'airportList';
   listedIcaos: string[];
 }

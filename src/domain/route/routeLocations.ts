@@ -3,7 +3,7 @@ import type { LocationId } from '@/domain/location/location';
 
 import type { Route, RouteGeometry } from './route';
 
-export type RouteLocation = LocationId & { role: LocationRole };
+type RouteLocation = LocationId & { role: LocationRole };
 
 function createAirportEntries(icaos: string[], role: LocationRole): RouteLocation[] {
   return icaos.map((code) => ({ kind: 'airport', code, role }));

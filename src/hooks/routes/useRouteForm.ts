@@ -26,7 +26,7 @@ export interface RouteFormState {
   updateValues(changes: Partial<RouteFormValues>): void;
   /** Moves the typed codes into the airport list. Resolves with whether all of them were added. */
   addTypedCodes(): Promise<boolean>;
-  submitForm(callbacks: { onSaved(): void; onInvalid(): void }): Promise<void>;
+  submitForm(callbacks: { onSaved(): void; onInvalid(invalidFields: string[]): void }): Promise<void>;
 }
 
 export function useRouteForm({ savedRoute, initialValues }: RouteFormSource): RouteFormState {
@@ -66,12 +66,12 @@ export function useRouteForm({ savedRoute, initialValues }: RouteFormSource): Ro
 
   const submitForm: RouteFormState['submitForm'] = async ({ onSaved, onInvalid }) => {
     const hasTypedCodes = values.type === 'airportList' && values.codesText !== '';
-    if (hasTypedCodes && !(await addTypedCodes())) return onInvalid();
+    if (hasTypedCodes && !(await addTypedCodes())) return onInvalid(['codesText']);
 
     // The schema cannot tell that a drawn area has no airport and that all of its FIRs were removed.
     if (values.type === 'mapArea' && coverageQuery.data && isCoverageEmpty(coverageQuery.data)) {
       form.setError('drawing', { message: EMPTY_COVERAGE_MESSAGE });
-      return onInvalid();
+      return onInvalid(['drawing']);
     }
 
     function closeForm(): void {
@@ -81,7 +81,7 @@ export function useRouteForm({ savedRoute, initialValues }: RouteFormSource): Ro
     await form.handleSubmit(
       (validDraft) =>
         saveMutation.mutate({ draft: validDraft, routeId: savedRoute?.id }, { onSuccess: closeForm }),
-      onInvalid,
+      (fieldErrors) => onInvalid(Object.keys(fieldErrors)),
     )();
   };
 

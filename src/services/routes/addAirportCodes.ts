@@ -12,7 +12,7 @@ const MAX_CODES_TEXT_LENGTH = 500;
 
 type ListValues = Pick<RouteFormValues, 'listedAirports' | 'codesText'>;
 
-export interface AddedCodesResult {
+interface AddedCodesResult {
   /** `codesText` keeps the codes that were not added. */
   values: ListValues;
   /** Why codes were not added. Empty when all were. */

@@ -1,5 +1,6 @@
 import type { Filter } from '@/domain/filter/filter';
 import type { FlightDetails } from '@/domain/flight/flight';
+import { reverseAirports } from '@/domain/route/reverseAirports';
 import type { FlightPathGeometry, Route } from '@/domain/route/route';
 import { suggestFlightName } from '@/domain/route/suggestName';
 import { loadNamedLocations } from '@/services/airports/loadNamedLocations';
@@ -51,16 +52,17 @@ export function reverseRoute(context: ServiceContext, routeId: string): Promise<
     if (route.geometry.type !== 'flightpath') {
       throw new TypeError(`geometry.type must be "flightpath", received "${route.geometry.type}"`);
     }
-    const { departureIcao, arrivalIcao } = route.geometry;
-    // An alternate that means a return to the departure keeps that meaning.
-    const alternateIcaos = route.geometry.alternateIcaos.map((icao) =>
-      icao === departureIcao ? arrivalIcao : icao,
-    );
+    const { departureIcao, arrivalIcao, alternateIcaos } = route.geometry;
+    const { departure, arrival, alternates } = reverseAirports({
+      departure: departureIcao,
+      arrival: arrivalIcao,
+      alternates: alternateIcaos,
+    });
     const geometry = {
       ...route.geometry,
-      departureIcao: arrivalIcao,
-      arrivalIcao: departureIcao,
-      alternateIcaos,
+      departureIcao: departure,
+      arrivalIcao: arrival,
+      alternateIcaos: alternates,
     };
     const name = await getReversedName(context, route.name, route.geometry);
     return resolveDraft(context, { ...route, name, geometry, removedFirIds: [] }, route);

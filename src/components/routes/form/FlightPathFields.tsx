@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { RowGroup } from '@/components/ui/Row';
+import { reverseAirports } from '@/domain/route/reverseAirports';
 import { DEFAULT_CORRIDOR_NM } from '@/domain/route/routeSchema';
 import type { RouteFormState } from '@/hooks/routes/useRouteForm';
 
@@ -16,7 +17,7 @@ export function FlightPathFields({ form }: { form: RouteFormState }): ReactNode 
       icon="swap-vertical"
       variant="plain"
       accessibilityLabel="Reverse route"
-      onPress={() => updateValues({ departure: values.arrival, arrival: values.departure })}
+      onPress={() => updateValues(reverseAirports(values))}
     />
   );
 

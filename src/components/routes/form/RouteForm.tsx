@@ -53,9 +53,11 @@ export function RouteForm({ drawing, ...source }: RouteFormProps): ReactNode {
     navigation.popTo('Routes');
   }
 
-  function revealErrors(): void {
+  function revealErrors(invalidFields: string[]): void {
     Keyboard.dismiss();
-    scrollRef.current?.scrollTo({ y: 0 });
+    // The alternates are near the end of the form. Every other field that can be invalid is at the top.
+    if (invalidFields.every((field) => field === 'alternates')) scrollRef.current?.scrollToEnd();
+    else scrollRef.current?.scrollTo({ y: 0 });
     AccessibilityInfo.announceForAccessibility('Route not saved. Check the marked fields.');
   }
 

@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ROUTE_APPEARANCES } from '@/components/routes/routeAppearance';
 import { Icon } from '@/components/ui/Icon';
 import { OptionCard } from '@/components/ui/OptionCard';
 import { Text } from '@/components/ui/Text';
 import type { RouteType } from '@/domain/route/route';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 const ROUTE_TYPES = Object.keys(ROUTE_APPEARANCES) as RouteType[];
-/** Above this scale a label no longer fits a quarter of the width. */
-const MAX_SINGLE_ROW_FONT_SCALE = 1.2;
 
 interface RouteTypeSelectorProps {
   value: RouteType;
@@ -17,7 +16,7 @@ interface RouteTypeSelectorProps {
 }
 
 export function RouteTypeSelector({ value, onChange }: RouteTypeSelectorProps): ReactNode {
-  const basisClass = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE ? 'basis-2/5' : 'basis-1/5';
+  const basisClass = useHasLargeText() ? 'basis-2/5' : 'basis-1/5';
   return (
     <View role="radiogroup" accessibilityLabel="Route type" className="flex-row flex-wrap gap-2">
       {ROUTE_TYPES.map((type) => {
