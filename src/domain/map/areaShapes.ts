@@ -12,7 +12,7 @@ import { hasBoxOverlap } from './worldBox';
 
 export interface AreaSelection {
   shapes: AreaShape[];
-  /** Areas in view that are too small to draw, or beyond the limit. They become markers. */
+  /** Areas that are too small to draw, or beyond the limit. They become markers. */
   remainder: AreaFeature[];
 }
 
@@ -39,7 +39,8 @@ function getOutlineId({ area, precision, box }: AreaFeature): string {
 
 function isLargeEnough({ notam, box, precision }: AreaFeature, unitsPerPixel: number): boolean {
   const minSizePx = MIN_SIZE_PX[notam.severity] * (precision === 'exact' ? 1 : CIRCLE_SIZE_FACTOR);
-  return 2 * Math.max(box.halfWidth, box.halfHeight) >= minSizePx * unitsPerPixel;
+  const minHalfSize = (minSizePx * unitsPerPixel) / 2;
+  return box.halfWidth >= minHalfSize || box.halfHeight >= minHalfSize;
 }
 
 function createAreaShape(
@@ -70,23 +71,22 @@ export function selectAreaShapes(areas: readonly AreaFeature[], options: FrameOp
 
   for (const feature of areas) {
     const { notam, box } = feature;
-    if (!hasBoxOverlap(box, cullingBox)) continue;
-    if (isLargeEnough(feature, unitsPerPixel)) {
+    if (!isLargeEnough(feature, unitsPerPixel)) {
+      remainder.push(feature);
+    } else if (hasBoxOverlap(box, cullingBox)) {
       const rank = notam.key === selectedKey ? -1 : SEVERITY_RANK[notam.severity];
       candidates.push({ feature, rank, size: box.halfWidth + box.halfHeight });
-    } else {
-      remainder.push(feature);
     }
   }
   candidates.sort((first, second) => first.rank - second.rank || second.size - first.size);
 
   const shapesById = new Map<string, AreaShape>();
   for (const { feature } of candidates) {
-    const id = getOutlineId(feature);
-    if (!shapesById.has(id) && shapesById.size >= OVERLAY_LIMITS.areas) {
+    if (shapesById.size >= OVERLAY_LIMITS.areas) {
       remainder.push(feature);
       continue;
     }
+    const id = getOutlineId(feature);
     const shape = shapesById.get(id) ?? createAreaShape(id, feature, unitsPerPixel);
     shape.notams.push(feature.notam);
     shape.isInEffect ||= isInEffect(feature.notam);

@@ -189,6 +189,12 @@ describe('airports', () => {
     expect(getAirportMarkers(frame)).toMatchObject([{ severity: 'caution' }]);
   });
 
+  it('draws an unlabelled airport without NOTAMs as a dot and not as a cluster', () => {
+    const frame = buildTestFrame(buildTestScene([], [{ ...AIRPORT, isMinor: true }]), viewport);
+
+    expect(frame).toMatchObject({ fixedMarkers: [{ type: 'dot' }], notamMarkers: [] });
+  });
+
   it("keeps a closure visible when a primary airport's label covers its airport", () => {
     const primary = {
       airport: buildAirport({ icao: 'EGKA', size: 'small', lat: 50.1, lon: 5 }),

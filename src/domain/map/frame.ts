@@ -22,10 +22,8 @@ export function buildFrame(scene: Scene, firOutlines: readonly FirOutline[], opt
   const { viewport } = options;
   const areas = selectAreaShapes(scene.areas, options);
   const airports = selectAirports(scene.airports, viewport);
-  const markerFeatures = scene.points.concat(
-    areas.remainder,
-    ...airports.unlabelled.map(({ features }) => features),
-  );
+  const clusteredAirports = airports.unlabelled.filter(({ pinnedNotams }) => pinnedNotams.length > 0);
+  const markerFeatures = [...scene.points, ...areas.remainder, ...clusteredAirports];
   const { airportMarkers, uncoveredMarkers } = buildAirportMarkers(
     airports.labelled,
     buildNotamMarkers(markerFeatures, options),

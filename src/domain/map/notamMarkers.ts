@@ -6,7 +6,7 @@ import type { Notam } from '@/domain/notam/notam';
 import { containsSelection, type FrameOptions, getCullingBox } from './frameOptions';
 import { getNearestX, unprojectPoint, WORLD_SIZE, type WorldPoint } from './mercator';
 import { type NotamMarker, OVERLAY_LIMITS } from './overlays';
-import type { NotamFeature } from './scene';
+import type { NotamFeature, SceneAirport } from './scene';
 import { findHighestSeverity, getEffectiveSeverity } from './severity';
 import {
   getNmPerPixel,
@@ -26,8 +26,10 @@ export interface ClusterOptions {
   maxZoom: number;
 }
 
-interface NotamPoint extends WorldPoint {
-  notam: Notam;
+type MarkerFeature = NotamFeature | SceneAirport;
+
+interface FeaturePoint extends WorldPoint {
+  feature: MarkerFeature;
 }
 
 const MIN_CELL_SIZE_PX = 24;
@@ -35,30 +37,32 @@ const CLUSTER_RADIUS_PX = 62;
 const MAX_PAGED_CLUSTER_SIZE = 5;
 
 /** An area that reaches into the view from outside gets its point at the edge of the view. */
-function getVisiblePoints(features: readonly NotamFeature[], viewport: Viewport): NotamPoint[] {
+function getVisiblePoints(features: readonly MarkerFeature[], viewport: Viewport): FeaturePoint[] {
   const cullingBox = getCullingBox(viewport);
   const view = getVisibleBox(viewport);
   const [left, right] = [view.x - view.halfWidth, view.x + view.halfWidth];
   const [top, bottom] = [view.y - view.halfHeight, view.y + view.halfHeight];
-  const points: NotamPoint[] = [];
-  for (const { notam, box } of features) {
+  const points: FeaturePoint[] = [];
+  for (const feature of features) {
+    const { box } = feature;
+    if (Math.abs(box.y - view.y) > box.halfHeight + cullingBox.halfHeight) continue;
     const x = getNearestX(box.x, view.x);
     const { y } = box;
     if (x >= left && x <= right && y >= top && y <= bottom) {
-      points.push({ notam, x, y });
+      points.push({ feature, x, y });
     } else if (hasBoxOverlap(box, cullingBox)) {
       const point = hasBoxOverlap(box, view)
         ? { x: clamp(x, left, right), y: clamp(y, top, bottom) }
         : { x, y };
-      points.push({ notam, ...point });
+      points.push({ feature, ...point });
     }
   }
   return points;
 }
 
 /** Groups `points` on a grid that is fixed to the world, and coarsens the grid until it is within the limit. */
-function groupByCell(points: readonly NotamPoint[], cellSize: number): NotamPoint[][] {
-  const cells = new Map<number, NotamPoint[]>();
+function groupByCell(points: readonly FeaturePoint[], cellSize: number): FeaturePoint[][] {
+  const cells = new Map<number, FeaturePoint[]>();
   const rowCount = WORLD_SIZE / cellSize;
   for (const point of points) {
     const cellIndex = Math.floor(point.x / cellSize) * rowCount + Math.floor(point.y / cellSize);
@@ -70,9 +74,18 @@ function groupByCell(points: readonly NotamPoint[], cellSize: number): NotamPoin
   return [...cells.values()];
 }
 
-function createMarker(points: NotamPoint[], options: FrameOptions): NotamMarker {
+function getDistinctNotams(points: FeaturePoint[]): Notam[] {
+  const notams: Notam[] = [];
+  for (const { feature } of points) {
+    if ('notam' in feature) notams.push(feature.notam);
+    else notams.push(...feature.pinnedNotams);
+  }
+  return uniq(notams);
+}
+
+function createMarker(points: FeaturePoint[], options: FrameOptions): NotamMarker {
   const { x, y, halfWidth, halfHeight } = getBoundingBox(points);
-  const notams = uniq(points.map(({ notam }) => notam));
+  const notams = getDistinctNotams(points);
   return {
     type: 'notams',
     id: `notams:${x}:${y}`,
@@ -92,7 +105,7 @@ function compareBySize(first: NotamMarker, second: NotamMarker): number {
 }
 
 /** One marker for each grid cell in view that holds a feature, the largest first. */
-export function buildNotamMarkers(features: readonly NotamFeature[], options: FrameOptions): NotamMarker[] {
+export function buildNotamMarkers(features: readonly MarkerFeature[], options: FrameOptions): NotamMarker[] {
   const minCellSize = MIN_CELL_SIZE_PX * getUnitsPerPixel(options.viewport.zoom);
   return groupByCell(getVisiblePoints(features, options.viewport), 2 ** Math.ceil(Math.log2(minCellSize)))
     .map((points) => createMarker(points, options))
@@ -115,11 +128,11 @@ export function getClusterOptions({ zoom }: Viewport): ClusterOptions {
  * clusters stay one radius apart, which their centroids would not.
  */
 export function mergeMarkers(markers: readonly NotamMarker[]): NotamMarker {
-  const [largestMarker] = [...markers].sort(compareBySize);
+  const [largestMarker, ...otherMarkers] = [...markers].sort(compareBySize);
   if (!largestMarker) throw new RangeError('markers must not be empty');
   return {
     ...largestMarker,
-    notams: uniq(markers.flatMap(({ notams }) => notams)),
+    notams: uniq(largestMarker.notams.concat(...otherMarkers.map(({ notams }) => notams))),
     extent: markers.flatMap(({ extent }) => extent),
     severity: findHighestSeverity((severity) => markers.some((marker) => marker.severity === severity)),
     isSelected: markers.some(({ isSelected }) => isSelected),

@@ -33,7 +33,7 @@ export interface SceneAirport extends AirportInput {
   /** Every NOTAM filed under the airport, wherever it is drawn. */
   notams: Notam[];
   /** The NOTAMs that are drawn at the airport itself. */
-  features: NotamFeature[];
+  pinnedNotams: Notam[];
 }
 
 export interface SceneInput {
@@ -73,7 +73,7 @@ export function buildScene(input: SceneInput): Scene {
     ...entry,
     box: getPointBox(entry.airport),
     notams: [],
-    features: [],
+    pinnedNotams: [],
   }));
   const airportsByCode = new Map(airports.map((entry) => [entry.airport.icao, entry]));
   const areas: AreaFeature[] = [];
@@ -87,7 +87,7 @@ export function buildScene(input: SceneInput): Scene {
     const placedAreas =
       wideArea && input.includesWideAreas ? [...placement.areas, wideArea] : placement.areas;
     owner?.notams.push(notam);
-    if (placement.isAtAirport) owner?.features.push({ notam, box: owner.box });
+    if (placement.isAtAirport) owner?.pinnedNotams.push(notam);
     for (const { area, precision } of placedAreas)
       areas.push({ notam, box: getAreaBox(area), area, precision });
     for (const position of placement.points) points.push({ notam, box: getPointBox(position) });
