@@ -1,5 +1,6 @@
 const { notifyManager, timeoutManager } = require('@tanstack/react-query');
 const { act, configure } = require('@testing-library/react-native');
+const Toast = require('react-native-toast-message').default;
 
 require('react-native-reanimated').setUpTests();
 
@@ -55,8 +56,6 @@ jest.mock('react-native/Libraries/Animated/Animated', () => {
   return { __esModule: true, default: Object.assign(animated, { spring }) };
 });
 require('react-native').VirtualizedList.prototype._scheduleCellsToRenderUpdate = () => {};
-const Toast = require('react-native-toast-message').default;
-
 const { show: showToast } = Toast;
 Toast.show = (options) => act(() => showToast(options));
 
