@@ -30,20 +30,23 @@ export function matchRecords<Stored extends SerializedRecord>(
   storedRows: readonly Stored[],
   location: string,
 ): RecordMatch<Stored> {
-  const recordsByJson = new Map(records.map((record) => [JSON.stringify(record), record]));
-  const unchangedRows = storedRows.filter(({ recordJson }) => {
-    const record = recordsByJson.get(recordJson);
+  const storedRowsByJson = new Map(storedRows.map((row) => [row.recordJson, row]));
+  const unchangedRowsByKey = new Map<string, Stored>();
+  const changedRecordsByJson = new Map<string, NotamRecord>();
+  for (const record of records) {
+    const recordJson = JSON.stringify(record);
+    const row = storedRowsByJson.get(recordJson);
     // A record decodes differently once its cancellation date has passed.
-    return record !== undefined && record.cancellationDate === undefined;
-  });
-  unchangedRows.forEach(({ recordJson }) => recordsByJson.delete(recordJson));
+    if (row && record.cancellationDate === undefined) unchangedRowsByKey.set(row.key, row);
+    else changedRecordsByJson.set(recordJson, record);
+  }
 
-  const usedKeys = new Set(unchangedRows.map(({ key }) => key));
+  const usedKeys = new Set(unchangedRowsByKey.keys());
   const changedRecords: ChangedRecord[] = [];
-  recordsByJson.forEach((record) => {
+  for (const record of changedRecordsByJson.values()) {
     const key = findUnusedKey(getNotamKey(record, location), usedKeys);
     usedKeys.add(key);
     changedRecords.push({ key, record });
-  });
-  return { unchangedRows, changedRecords };
+  }
+  return { unchangedRows: [...unchangedRowsByKey.values()], changedRecords };
 }
