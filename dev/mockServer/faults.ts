@@ -12,7 +12,7 @@ function getFirstHalf(text: string): string {
   return text.slice(0, Math.floor(text.length / 2));
 }
 
-export const FAULT_HANDLERS = {
+const FAULT_HANDLERS = {
   serverError: (response) => response.writeHead(503).end('Service Unavailable'),
   serverTimeout: (response) => sendError(response, 408, 'Request timeout'),
   throttled: sendThrottled,

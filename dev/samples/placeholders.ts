@@ -19,8 +19,14 @@ export interface PlaceholderInput {
 
 /** Example: `{runway}`. */
 const PLACEHOLDER = /\{(\w+)\}/g;
+/** Examples: `16/34`, `09L/27R`. Excludes helipads and water or glider strips, such as `01H/19H`. */
+const STANDARD_RUNWAY = /^\d\d[LCR]?\/\d\d[LCR]?$/;
 const CONSONANTS = [...'BDGKLMNPRSTV'];
 const VOWELS = [...'AEIOU'];
+
+export function getStandardRunways(airport: Airport | null): string[] {
+  return airport?.runways.filter((runway) => STANDARD_RUNWAY.test(runway)) ?? [];
+}
 
 function createPolygon({ position, radiusNm }: PlaceholderInput, random: Random): Position[] {
   const cornerCount = random.getInteger(4, 6);
@@ -35,11 +41,13 @@ function createGenerators(input: PlaceholderInput, random: Random): Record<strin
   const { getInteger, pickItem } = random;
   const heightFt = getInteger(110, 420);
   const pickLetters = (...alphabets: string[][]): string => alphabets.map(pickItem).join('');
-  const pickRunway = (): string => pickItem(airport?.runways ?? []);
+  const runways = getStandardRunways(airport);
 
   return {
-    runway: pickRunway,
-    runwayEnd: () => pickItem(pickRunway().split('/')),
+    runway: () => pickItem(runways),
+    firstRunway: () => runways[0] ?? '',
+    lastRunway: () => runways.at(-1) ?? '',
+    runwayEnd: () => pickItem(pickItem(runways).split('/')),
     taxiway: () => `${pickItem([...'ABCDEFGHJKLMNS'])}${pickItem(['', '', '1', '2', '3', '4', '7'])}`,
     stand: () => getInteger(17, 98),
     digit: () => getInteger(1, 6),

@@ -1,7 +1,5 @@
 import { sortBy } from 'es-toolkit';
 
-import { hashText } from '@/domain/notam/hashText';
-
 /** The parameters of the Park–Miller generator. */
 const MODULUS = 2 ** 31 - 1;
 const MULTIPLIER = 48_271;
@@ -17,7 +15,8 @@ export interface Random {
 
 /** Equal seeds give equal sequences. */
 export function createRandom(seed: string): Random {
-  let state = (parseInt(hashText(seed), 36) % (MODULUS - 1)) + 1;
+  let state = 1;
+  for (const character of seed) state = ((state + character.charCodeAt(0)) * MULTIPLIER) % MODULUS || 1;
 
   function getFraction(): number {
     state = (state * MULTIPLIER) % MODULUS;

@@ -63,6 +63,18 @@ describe('createSampleFeatures', () => {
     expect(['10/28', '14/32', '16/34']).toEqual(expect.arrayContaining(closedRunways));
   });
 
+  it('does not use a helipad as a runway', () => {
+    expect(decodeSamples('LSZH').filter(({ text }) => /RWY \d\dH/.test(text))).toEqual([]);
+  });
+
+  it.each(['EGLL', 'KJFK'])('has a runway NOTAM at %s that starts within 24 h', (code) => {
+    const upcomingNotams = decodeSamples(code).filter(
+      ({ effectiveStart }) => effectiveStart > NOW && effectiveStart < addHoursToNow(24),
+    );
+
+    expect(upcomingNotams.map(({ category }) => category)).toContain('runway');
+  });
+
   it.each(['LSAS', 'KZNY', 'EGGX', 'NZZO'])('centres the circles of %s inside its boundary', (firId) => {
     const polygons = getBoundedPolygons(firs.find(({ id }) => id === firId)!.boundary);
     const circles = decodeSamples(firId).flatMap(({ areas }) =>

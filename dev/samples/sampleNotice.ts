@@ -1,7 +1,7 @@
 import type { Position } from '@/domain/geo/sphere';
 import type { Timestamp } from '@/domain/time/time';
 
-import { fillPlaceholders, type PlaceholderInput } from './placeholders';
+import { fillPlaceholders, getStandardRunways, type PlaceholderInput } from './placeholders';
 import type { Random } from './random';
 import type { SampleLocation } from './sampleLocations';
 import type { NotamTemplate } from './templates/template';
@@ -28,7 +28,7 @@ function pickLevels({ levels }: NotamTemplate, random: Random): SampleNotice['le
 }
 
 export function canUseTemplate({ text }: NotamTemplate, { site }: SampleLocation): boolean {
-  return !text.includes('{runway') || Boolean(site.airport?.runways.length);
+  return !text.includes('RWY {') || getStandardRunways(site.airport).length > 0;
 }
 
 export function createSampleNotice(

@@ -58,7 +58,7 @@ export const LARGE_AIRPORT_TEMPLATES: TemplateSet = {
   required: [
     {
       qCode: 'QMRLC',
-      text: 'RWY {runway} CLSD FOR RUBBER REMOVAL AND LGT MAINT. TIMES MAY VARY, MONITOR ATIS.',
+      text: 'RWY {lastRunway} CLSD FOR RUBBER REMOVAL AND LGT MAINT. TIMES MAY VARY, MONITOR ATIS.',
       timing: 'inForce',
       schedule: 'SUN-THU 2230-0430',
     },
@@ -74,7 +74,7 @@ export const LARGE_AIRPORT_TEMPLATES: TemplateSet = {
       traffic: 'I',
     },
     { ...CRANE, timing: 'estimated' },
-    { qCode: 'QMRLC', text: 'RWY {runway} CLSD FOR FRICTION TESTING.', timing: 'future' },
+    { qCode: 'QMRLC', text: 'RWY {firstRunway} CLSD FOR FRICTION TESTING.', timing: 'soon' },
     {
       qCode: 'QMNCH',
       text: 'APN {digit} PUSHBACK PROC CHANGED: ALL ACFT FACE WEST UNLESS OTHERWISE INSTRUCTED. AMEND AIP AD 2.20.',

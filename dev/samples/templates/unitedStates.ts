@@ -8,9 +8,9 @@ const TOWER_LIGHT: NotamTemplate = {
 
 export const US_LARGE_AIRPORT_TEMPLATES: TemplateSet = {
   required: [
-    { qCode: 'QMRLC', text: 'RWY {runway} CLSD', timing: 'inForce', schedule: 'DLY 0400-0930' },
+    { qCode: 'QMRLC', text: 'RWY {lastRunway} CLSD', timing: 'inForce', schedule: 'DLY 0400-0930' },
     { qCode: 'QICAS', text: 'NAV ILS RWY {runwayEnd} U/S', timing: 'soon', traffic: 'I' },
-    { qCode: 'QMRLC', text: 'RWY {runway} CLSD EXC TAX 30MIN PPR', timing: 'future' },
+    { qCode: 'QMRLC', text: 'RWY {firstRunway} CLSD EXC TAX 30MIN PPR', timing: 'soon' },
     { qCode: 'QMXLC', text: 'TWY {taxiway} CLSD', timing: 'inForce' },
   ],
   optional: [
