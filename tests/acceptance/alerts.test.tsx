@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 import { Linking } from 'react-native';
 
 import { MS_PER_MINUTE } from '@/domain/time/time';
@@ -27,13 +28,22 @@ async function openAlerts(context: TestContext): Promise<void> {
   await pressControl('Alerts');
 }
 
+/** The form closes asynchronously after its write, which must happen inside `act`. */
+async function submitForm(buttonName: string): Promise<void> {
+  const button = await screen.findByRole('button', { name: buttonName });
+  await applyExternalChange(async () => {
+    fireEvent.press(button);
+    await delay(0);
+  });
+}
+
 /** Keeps the default lead time of 2 h. */
 async function submitHeathrowAlert(): Promise<void> {
   await pressControl('Add alert');
   await pressControl('Choose airport or FIR');
   fireEvent.changeText(await screen.findByPlaceholderText('Search by code, name or city'), 'heathrow');
   await pressControl(/^EGLL, /);
-  await pressControl('Save alert');
+  await submitForm('Save alert');
 }
 
 describe('adding an alert', () => {
@@ -104,7 +114,7 @@ describe('an existing alert', () => {
 
     await pressControl(RULE_CARD);
     await pressControl('Decrease lead time');
-    await pressControl('Save alert');
+    await submitForm('Save alert');
 
     expect(await screen.findByText('1 h before · next today 11:00Z')).toBeOnTheScreen();
     await waitFor(() => expect(context.notifier.getPending()).toMatchObject([{ at: addHoursToNow(2) }]));
@@ -115,7 +125,7 @@ describe('an existing alert', () => {
     await openAlerts(context);
 
     await pressControl(RULE_CARD);
-    await pressControl('Delete alert');
+    await submitForm('Delete alert');
 
     expect(await screen.findByText('No alerts yet')).toBeOnTheScreen();
     await waitFor(() => expect(context.notifier.getPending()).toEqual([]));
@@ -154,7 +164,9 @@ describe('a notification tap', () => {
     const context = await createContextWithRule([buildClosureRecord(1)]);
     context.notifier.tapNotification(context.notifier.getDelivered()[0]!.target);
 
-    await renderApp(context);
+    // `renderApp` waits for the Routes screen, which the NOTAM covers immediately.
+    configure({ defaultIncludeHiddenElements: true });
+    await renderApp(context).finally(() => configure({ defaultIncludeHiddenElements: false }));
 
     expect(await screen.findByRole('heading', { name: 'A0200/27' })).toBeOnTheScreen();
   });
@@ -167,7 +179,7 @@ describe('a notification tap', () => {
       context.notifier.tapNotification(context.notifier.getPending()[0]!.target),
     );
 
-    expect(await screen.findByText(/From your alert/i)).toBeOnTheScreen();
+    expect((await screen.findAllByText(/From your alert/i))[0]).toBeOnTheScreen();
     expect(screen.getByText('Taxiway A1 closed')).toBeOnTheScreen();
   });
 
@@ -211,7 +223,7 @@ it('prefills the form from a NOTAM', async () => {
   await pressControl(/^(?!Bookmark).*Runway 09L\/27R closed/);
 
   await pressControl('Alert for EGLL');
-  await pressControl('Save alert');
+  await submitForm('Save alert');
 
   expect(await screen.findByText('Alert saved for EGLL, 2 h before')).toBeOnTheScreen();
   expect(await context.database.read(getAlertRules)).toMatchObject([
