@@ -42,7 +42,7 @@ export async function findAirportPoints(orm: Orm, boxes: BoundingBox[]): Promise
     )
     SELECT DISTINCT icao, lat, lon, size FROM boxes CROSS JOIN ${airports}
     WHERE lat BETWEEN south AND north AND lon BETWEEN west AND east`);
-  return rows.map(([icao, lat, lon, size]) => ({ icao, lat, lon, size }));
+  return rows.map((row) => ({ icao: row[0], lat: row[1], lon: row[2], size: row[3] }));
 }
 
 /** Parses every boundary. Services read the result through `FirCache`. */

@@ -15,8 +15,11 @@ export function useRouteCoverage(
     queryKey: ['routeCoverage', savedRoute?.id, geometry, addedAirportIcaos, addedFirIds, removedFirIds],
     topics: ['airports'],
     async loadData(context) {
-      if (!draft || !routeGeometrySchema.safeParse(geometry).success) return null;
-      return deriveCoverage(context, draft, savedRoute);
+      if (!draft) return null;
+      if (routeGeometrySchema.safeParse(geometry).success) return deriveCoverage(context, draft, savedRoute);
+      // Parsing the boundaries while the form is incomplete takes that cost out of the first derivation.
+      await context.firCache.getFirs();
+      return null;
     },
     keepsPreviousData: true,
     isDiscardedOnUnmount: true,
