@@ -1,5 +1,4 @@
 import { sortBy } from 'es-toolkit';
-import { useState } from 'react';
 
 import type { RouteSummary } from '@/domain/briefing/routeSummary';
 import { moveItem } from '@/domain/route/moveItem';
@@ -13,8 +12,11 @@ interface RouteOrder {
 
 /** Shows a new order before it is stored, so a dropped card does not jump back. A failed write reverts it. */
 export function useRouteOrder(summaries: RouteSummary[]): RouteOrder {
-  const [optimisticRouteIds, setOptimisticRouteIds] = useState<string[]>([]);
-  const { mutate } = useServiceMutation(reorderRoutes, "Couldn't save the new order. Try again.");
+  const { mutate, variables, isError } = useServiceMutation(
+    reorderRoutes,
+    "Couldn't save the new order. Try again.",
+  );
+  const optimisticRouteIds = variables && !isError ? variables : [];
 
   function getSortIndex({ route }: RouteSummary): number {
     const index = optimisticRouteIds.indexOf(route.id);
@@ -24,8 +26,7 @@ export function useRouteOrder(summaries: RouteSummary[]): RouteOrder {
 
   function moveRoute(fromIndex: number, toIndex: number): void {
     const routeIds = moveItem(orderedSummaries, fromIndex, toIndex).map(({ route }) => route.id);
-    setOptimisticRouteIds(routeIds);
-    mutate(routeIds, { onError: () => setOptimisticRouteIds([]) });
+    mutate(routeIds);
   }
 
   return { orderedSummaries, moveRoute };
