@@ -11,10 +11,10 @@ import type { Clock } from '@/ports/device';
 
 import { createListenerSet } from './listenerSet';
 
-/** `restorable` is a valid purchase of the account that the device learns of only through `restore`. */
-export type SubscriptionState = 'active' | 'none' | 'restorable';
-export type StoreAvailability = 'available' | 'unreachable' | 'unresponsive';
-export type PurchaseOutcome = PurchaseResult['status'] | 'failed';
+/** `restorable` is a valid purchase of the account that only `restore` reports. */
+type SubscriptionState = 'active' | 'none' | 'restorable';
+type StoreAvailability = 'available' | 'unreachable' | 'unresponsive';
+type PurchaseOutcome = PurchaseResult['status'] | 'failed';
 
 export interface FakeBillingState {
   subscription: SubscriptionState;

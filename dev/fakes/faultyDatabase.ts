@@ -4,7 +4,7 @@ import { createListenerSet } from './listenerSet';
 
 /** `broken` fails to open the database. `failing` and `hanging` affect every SELECT statement. */
 export const DATABASE_FAULTS = ['broken', 'failing', 'hanging'] as const;
-export type DatabaseFault = (typeof DATABASE_FAULTS)[number];
+type DatabaseFault = (typeof DATABASE_FAULTS)[number];
 
 export interface FaultyDatabase {
   openDatabaseConnection(): Promise<DatabaseConnection>;

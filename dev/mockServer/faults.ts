@@ -37,7 +37,7 @@ const FAULT_HANDLERS = {
 
 export type MockFault = keyof typeof FAULT_HANDLERS;
 
-export interface FaultScope {
+interface FaultScope {
   /** The default is every location. */
   locations?: string[];
   /** The number of requests to affect. The default is unlimited. */

@@ -27,7 +27,7 @@ export interface MockFaaServerOptions {
   requiresToken?: boolean;
 }
 
-export interface RecordedRequest {
+interface RecordedRequest {
   /** Null for a token request. */
   location: string | null;
   /** On the `performance.now()` time scale. */

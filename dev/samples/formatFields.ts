@@ -17,7 +17,7 @@ function formatAngle(degrees: number, degreeDigitCount: number, hasSeconds: bool
   return `${padNumber(Math.floor(totalMinutes / 60), degreeDigitCount)}${padNumber(totalMinutes % 60, 2)}${seconds}`;
 }
 
-/** Examples: `472729N 0083253E`, or `4727N00833E` without seconds and separator. */
+/** Examples: `461520N 0074510E`, or `4615N00745E` without seconds and separator. */
 export function formatPosition({ lat, lon }: Position, { hasSeconds = true, separator = ' ' } = {}): string {
   const latitude = `${formatAngle(lat, 2, hasSeconds)}${lat < 0 ? 'S' : 'N'}`;
   const longitude = `${formatAngle(lon, 3, hasSeconds)}${lon < 0 ? 'W' : 'E'}`;

@@ -12,7 +12,7 @@ export interface Site {
   airport: Airport | null;
 }
 
-const SHARE_OF_SITES_NEAR_AIRPORTS = 0.7;
+const NEAR_AIRPORT_PROBABILITY = 0.7;
 const MAX_AIRPORT_DISTANCE_NM = 25;
 const MAX_ATTEMPT_COUNT = 30;
 /** Routes mostly connect larger airports, so areas near those are the ones that a route meets. */
@@ -54,7 +54,7 @@ export function createFirSitePicker(fir: Fir, airports: Airport[]): (random: Ran
   return (random) => {
     for (let attemptNumber = 1; ; attemptNumber++) {
       const site =
-        weightedAirports.length > 0 && random.getFraction() < SHARE_OF_SITES_NEAR_AIRPORTS
+        weightedAirports.length > 0 && random.getFraction() < NEAR_AIRPORT_PROBABILITY
           ? pickSiteNearAirport(random.pickItem(weightedAirports), MAX_AIRPORT_DISTANCE_NM, random)
           : pickSiteOnChord(mainRing, airports, random);
       const isInside = polygons.some((polygon) => containsPosition(polygon, site.position));

@@ -1,5 +1,5 @@
-import { withTimeout } from 'es-toolkit';
 import * as Location from 'expo-location';
+import pTimeout from 'p-timeout';
 
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@/domain/time/time';
 import type { PositionProvider } from '@/ports/device';
@@ -17,7 +17,7 @@ export const positionProvider: PositionProvider = {
     try {
       const { granted } = await Location.requestForegroundPermissionsAsync();
       if (!granted) return { status: 'denied' };
-      const { coords } = await withTimeout(getRecentLocation, POSITION_TIMEOUT_MS);
+      const { coords } = await pTimeout(getRecentLocation(), { milliseconds: POSITION_TIMEOUT_MS });
       return { status: 'found', position: { lat: coords.latitude, lon: coords.longitude } };
     } catch {
       // Location services are off, or there was no fix within the timeout.

@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/services';
 import type { Settings } from '@/domain/settings/settings';
+import { describeSaveFailure } from '@/domain/text/storageMessages';
 
 import { useServiceMutation } from './useServiceMutation';
 
@@ -12,6 +13,6 @@ export function useSetting<Name extends keyof Settings>(name: Name): Settings[Na
 export function useSaveSettings(): (changes: Partial<Settings>) => void {
   return useServiceMutation(
     (context, changes: Partial<Settings>) => context.settingsStore.saveChanges(changes),
-    "Couldn't save the setting. Check that your device has free storage.",
+    describeSaveFailure('the setting'),
   ).mutate;
 }

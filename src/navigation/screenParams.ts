@@ -6,7 +6,7 @@ import type { MapAreaGeometry } from '@/domain/route/route';
 export type ScreenParams = {
   Routes: undefined;
   /** `drawing` is the result that DrawArea passes back. */
-  RouteForm: { routeId?: string; drawing?: { name: string; geometry: MapAreaGeometry } } | undefined;
+  RouteForm: { routeId?: string; drawing?: MapAreaGeometry } | undefined;
   RouteNotams: { routeId: string };
   Filters: { routeId: string };
   FlightDetails: { routeId: string };
@@ -16,7 +16,7 @@ export type ScreenParams = {
   NotamDetail: { notamKey: string };
   Map: { routeId?: string } | undefined;
   /** With `form`, the screen edits that form's drawing. Without it, the screen saves a new route. */
-  DrawArea: { form?: { name: string; geometry: MapAreaGeometry | null } } | undefined;
+  DrawArea: { form?: { geometry: MapAreaGeometry | null } } | undefined;
   Bookmarks: undefined;
   Alerts: undefined;
   AlertForm: { ruleId?: string; target?: LocationId } | undefined;

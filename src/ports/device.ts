@@ -48,14 +48,14 @@ export interface ShareSheet {
   sharePdf(content: { title: string; html: string }): Promise<void>;
 }
 
-export type PositionResult = { status: 'found'; position: Position } | { status: 'denied' | 'unavailable' };
+type PositionResult = { status: 'found'; position: Position } | { status: 'denied' | 'unavailable' };
 
 export interface PositionProvider {
   /** Asks for the location permission when it is undetermined. */
   requestPosition(): Promise<PositionResult>;
 }
 
-export interface ConfirmationRequest {
+interface ConfirmationRequest {
   title: string;
   message: string;
   confirmLabel: string;

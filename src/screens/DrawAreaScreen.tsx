@@ -43,7 +43,7 @@ export function DrawAreaScreen({ navigation, route: { params } }: ScreenProps<'D
   const name = useController({ control, name: 'name' });
   const radius = useController({ control, name: 'radiusNm' }).field;
   const addedAirports = useController({ control, name: 'addedAirportIcaos' }).field;
-  const allowClose = useDiscardConfirmation(history.canUndo || formState.isDirty);
+  const markSaved = useDiscardConfirmation(history.canUndo || formState.isDirty);
 
   const { path } = history;
   const hasPath = path.length > 0;
@@ -78,13 +78,13 @@ export function DrawAreaScreen({ navigation, route: { params } }: ScreenProps<'D
 
   function returnToRoutes(): void {
     playHaptic('success');
-    allowClose();
+    markSaved();
     navigation.popTo('Routes');
   }
 
   function returnToForm(): void {
-    allowClose();
-    navigation.popTo('RouteForm', { drawing: { name: parentForm?.name ?? '', geometry } }, { merge: true });
+    markSaved();
+    navigation.popTo('RouteForm', { drawing: geometry }, { merge: true });
   }
 
   if (!MapCanvas) return <MapUnavailable />;

@@ -25,8 +25,7 @@ function SavedRouteForm({ routeId, drawing }: { routeId: string; drawing?: MapAr
 }
 
 export function RouteFormScreen({ route: { params } }: ScreenProps<'RouteForm'>): ReactNode {
-  const routeId = params?.routeId;
-  const drawing = params?.drawing?.geometry;
+  const { routeId, drawing } = params ?? {};
   return (
     <Screen title={routeId ? 'Edit route' : 'New route'} subtitle="NOTAMs load when you save" leading="close">
       {routeId ? (

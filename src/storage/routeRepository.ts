@@ -38,6 +38,6 @@ export async function updateRoute(
   await orm.update(routes).set(changes).where(eq(routes.id, routeId));
 }
 
-export async function removeRoute(orm: Orm, routeId: string): Promise<void> {
+export async function deleteRouteRow(orm: Orm, routeId: string): Promise<void> {
   await orm.delete(routes).where(eq(routes.id, routeId));
 }

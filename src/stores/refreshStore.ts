@@ -7,7 +7,7 @@ import type { FetchFailure } from '@/domain/location/location';
 /** The source spaces its requests and cannot reorder them, so it gets one running and one waiting call. */
 const MAX_CONCURRENT_FETCH_COUNT = 2;
 
-export interface RefreshState {
+interface RefreshState {
   /** Codes that are waiting or in flight. */
   pendingCodes: ReadonlySet<string>;
   /** Every code that was enqueued since the queue was last empty. */

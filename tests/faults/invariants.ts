@@ -14,7 +14,7 @@ import { FIR_CODE, LOCATION_CODES, type SimulatedSource } from './simulatedSourc
 import type { UserData } from './userActions';
 
 /** The state after one step. */
-export interface Observation {
+interface Observation {
   context: ServiceContext;
   source: SimulatedSource;
   userData: UserData;

@@ -13,7 +13,7 @@ import { AIRPORT_CODES, FIR_CODE, LOCATION_CODES } from './simulatedSource';
 
 const MAX_ROUTE_COUNT = 3;
 
-/** What the user was told has been saved. An action updates it only after its service resolves. */
+/** The expected stored data. An action updates it only after its service resolves. */
 export interface UserData {
   airportCodesByRouteId: Map<string, string[]>;
   bookmarkedKeys: Set<string>;

@@ -28,7 +28,7 @@ export const US_LARGE_AIRPORT_TEMPLATES: TemplateSet = {
       schedule: 'MON-FRI 0300-1000',
       maxCount: 4,
     },
-    { qCode: 'QMXLT', text: 'TWY {taxiway} CLSD TO ACFT WINGSPAN MORE THAN 171FT', maxCount: 3 },
+    { qCode: 'QMXLT', text: 'TWY {taxiway} CLSD TO ACFT WINGSPAN MORE THAN 163FT', maxCount: 3 },
     { qCode: 'QLXAS', text: 'TWY {taxiway} CL LGT U/S', maxCount: 5 },
     { qCode: 'QMXXX', text: 'TWY {taxiway} HLDG PSN SIGN FOR RWY {runway} NOT LGTD', maxCount: 5 },
     { qCode: 'QMNHW', text: 'APRON TERMINAL {digit} RAMP WIP CONST ADJ GATE {stand}', maxCount: 4 },

@@ -1,4 +1,4 @@
-export interface CircleOutline {
+interface CircleOutline {
   /** One corner, such as `1332N14455E`. */
   center: string;
   radiusNm: number;

@@ -18,7 +18,7 @@ export interface HttpClientOptions {
   timeoutMs: number;
 }
 
-export interface JsonRequest<Body> {
+interface JsonRequest<Body> {
   /** Starts each error message, so it must hold no secret. */
   description: string;
   config: AxiosRequestConfig;

@@ -42,12 +42,12 @@ export function AlertRuleForm({ rules, ruleId, initialTarget }: AlertRuleFormPro
   // The duplicate check reports on the lead time but also depends on the target.
   const target = useController({ control, name: 'target', rules: { deps: 'leadHours' } });
   const leadHours = useController({ control, name: 'leadHours' });
-  const allowClosing = useDiscardConfirmation(formState.isDirty);
+  const markSaved = useDiscardConfirmation(formState.isDirty);
   const saveMutation = useSaveAlertRule();
   const deleteMutation = useDeleteAlertRule();
 
   function closeForm(): void {
-    allowClosing();
+    markSaved();
     navigation.goBack();
   }
 

@@ -1,13 +1,19 @@
 import type { ReactNode } from 'react';
 
 import { Row, RowGroup } from '@/components/ui/Row';
-import { formatAltitude, getFlightPeriod } from '@/domain/flight/flight';
+import { formatAltitude, getFlightPeriod, isChangeToVfr } from '@/domain/flight/flight';
 import { altitudeSchema, durationSchema, type FlightFormValues } from '@/domain/flight/flightSchema';
 import { LEVEL_MARGIN_FT } from '@/domain/flight/relevance';
-import { getBriefingWindow } from '@/domain/flight/timeExclusion';
+import {
+  getBriefingWindow,
+  MARGIN_AFTER_ARRIVAL_MS,
+  MARGIN_BEFORE_DEPARTURE_MS,
+} from '@/domain/flight/timeExclusion';
 import type { Route } from '@/domain/route/route';
 import { formatDuration, formatShortUtcDateTime } from '@/domain/time/formatTime';
 import type { Period, Timestamp } from '@/domain/time/time';
+
+const MARGINS_TEXT = `${formatDuration(MARGIN_BEFORE_DEPARTURE_MS)} before, ${formatDuration(MARGIN_AFTER_ARRIVAL_MS)} after`;
 
 interface FlightPreviewProps {
   values: Partial<FlightFormValues>;
@@ -27,15 +33,14 @@ export function FlightPreview({ values, route, now }: FlightPreviewProps): React
   const period = durationMinutes ? getFlightPeriod({ departureAt, durationMinutes }) : null;
   const durationText = period ? `${formatDuration(period.endAt - period.startAt)} flight` : 'Your flight';
   const altitudeText = altitudeFt ? formatAltitude(altitudeFt) : 'Your highest level';
-  const addsAirports =
-    route.geometry.type === 'flightpath' && flightRules === 'VFR' && route.flight?.flightRules !== 'VFR';
+  const addsAirports = route.geometry.type === 'flightpath' && isChangeToVfr(route.flight, flightRules);
 
   return (
     <RowGroup>
       <Row
         icon="time-outline"
         title={period ? formatPeriod(getBriefingWindow(period), now) : 'Around your flight time'}
-        subtitle={`${durationText}, 1 h before, 2 h after`}
+        subtitle={`${durationText}, ${MARGINS_TEXT}`}
       />
       <Row
         icon="trending-up"

@@ -47,16 +47,11 @@ export function Footer({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-interface ScreenProps extends PropsWithChildren<ScreenHeaderProps> {
-  footer?: ReactNode;
-}
-
-export function Screen({ footer, children, ...headerProps }: ScreenProps): ReactNode {
+export function Screen({ children, ...headerProps }: PropsWithChildren<ScreenHeaderProps>): ReactNode {
   return (
     <ScreenFrame>
       <ScreenHeader {...headerProps} />
       <View className="flex-1">{children}</View>
-      {footer && <Footer>{footer}</Footer>}
     </ScreenFrame>
   );
 }

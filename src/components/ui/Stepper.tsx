@@ -13,19 +13,10 @@ interface StepperProps {
   valueLabel: string;
   minimum: number;
   maximum: number;
-  step?: number;
   onChange(value: number): void;
 }
 
-export function Stepper({
-  name,
-  value,
-  valueLabel,
-  minimum,
-  maximum,
-  step = 1,
-  onChange,
-}: StepperProps): ReactNode {
+export function Stepper({ name, value, valueLabel, minimum, maximum, onChange }: StepperProps): ReactNode {
   function changeValue(delta: number): void {
     playHaptic('selection');
     onChange(clamp(value + delta, minimum, maximum));
@@ -37,7 +28,7 @@ export function Stepper({
         icon="remove"
         accessibilityLabel={`Decrease ${name}`}
         isDisabled={value <= minimum}
-        onPress={() => changeValue(-step)}
+        onPress={() => changeValue(-1)}
       />
       <Text variant="heading" tone="accent" aria-live="polite" className="flex-1 text-center">
         {valueLabel}
@@ -46,7 +37,7 @@ export function Stepper({
         icon="add"
         accessibilityLabel={`Increase ${name}`}
         isDisabled={value >= maximum}
-        onPress={() => changeValue(step)}
+        onPress={() => changeValue(1)}
       />
     </View>
   );

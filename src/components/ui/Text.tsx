@@ -26,7 +26,7 @@ const TONE_CLASSES = {
   live: 'text-live',
 };
 
-export type TextVariant = keyof typeof VARIANT_CLASSES;
+type TextVariant = keyof typeof VARIANT_CLASSES;
 export type Tone = keyof typeof TONE_CLASSES;
 
 export const MAX_FONT_SCALE = 2;

@@ -40,13 +40,11 @@ export function FieldError({ message }: { message: string | undefined }): ReactN
 
 interface TextFieldProps extends Omit<InputProps, 'onFocus' | 'onBlur'> {
   label: string;
-  /** A unit after the value, such as `nm`. */
-  suffix?: string;
   errorMessage?: string;
   onBlur?(): void;
 }
 
-export function TextField({ label, suffix, errorMessage, onBlur, ...inputProps }: TextFieldProps): ReactNode {
+export function TextField({ label, errorMessage, onBlur, ...inputProps }: TextFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
   const validBorderClass = isFocused ? 'border-accent' : 'border-stroke';
 
@@ -58,7 +56,7 @@ export function TextField({ label, suffix, errorMessage, onBlur, ...inputProps }
         <Text variant="footnote" tone="secondary" aria-hidden>
           {label}
         </Text>
-        <View className="-mt-2.5 flex-row items-center gap-2">
+        <View className="-mt-2.5 flex-row">
           <Input
             accessibilityLabel={label}
             returnKeyType="done"
@@ -69,11 +67,6 @@ export function TextField({ label, suffix, errorMessage, onBlur, ...inputProps }
             }}
             {...inputProps}
           />
-          {suffix !== undefined && (
-            <Text variant="caption" tone="secondary">
-              {suffix}
-            </Text>
-          )}
         </View>
       </View>
       <FieldError message={errorMessage} />

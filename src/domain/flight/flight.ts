@@ -53,6 +53,10 @@ export function getApplicableFlight(
   return flight && now < getFlightPeriod(flight).endAt ? flight : null;
 }
 
+export function isChangeToVfr(savedFlight: FlightDetails | null, flightRules?: string | null): boolean {
+  return flightRules === 'VFR' && savedFlight?.flightRules !== 'VFR';
+}
+
 /** Examples: `4,500 ft`, `FL350`. */
 export function formatAltitude(altitudeFt: number): string {
   const isFlightLevel = altitudeFt >= MIN_FLIGHT_LEVEL_FT && altitudeFt % 100 === 0;

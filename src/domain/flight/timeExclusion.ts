@@ -5,8 +5,8 @@ import { MS_PER_HOUR, type Period } from '@/domain/time/time';
 
 import { type Exclusion, type FlightDetails, getFlightPeriod } from './flight';
 
-const MARGIN_BEFORE_DEPARTURE_MS = MS_PER_HOUR;
-const MARGIN_AFTER_ARRIVAL_MS = 2 * MS_PER_HOUR;
+export const MARGIN_BEFORE_DEPARTURE_MS = MS_PER_HOUR;
+export const MARGIN_AFTER_ARRIVAL_MS = 2 * MS_PER_HOUR;
 
 /** The Q-code condition "hours of service are now". */
 const HOURS_OF_SERVICE_CONDITION = 'AH';

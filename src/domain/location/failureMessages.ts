@@ -1,5 +1,6 @@
 import { uniq } from 'es-toolkit';
 
+import { FREE_STORAGE_ADVICE } from '@/domain/text/storageMessages';
 import { formatAge, formatShortUtcDateTime } from '@/domain/time/formatTime';
 import type { Timestamp } from '@/domain/time/time';
 
@@ -21,7 +22,7 @@ export const FAILURE_REASONS: Record<FetchFailure, string> = {
   invalidResponse: "The NOTAM source's answer couldn't be read.",
   notConfigured: 'This build has no NOTAM source set up.',
   unconfirmedEmpty: 'The NOTAM source suddenly lists nothing. Refresh again to confirm.',
-  storage: "The NOTAMs couldn't be saved. Check that your device has free storage.",
+  storage: `The NOTAMs couldn't be saved. ${FREE_STORAGE_ADVICE}`,
 };
 
 /** Examples: `EGLL`, `EGLL and LSZH`, `EGLL, LSZH, EGTT and 5 more`. */

@@ -77,7 +77,7 @@ export interface DotMarker extends BaseMarker {
   role: 'airport' | 'waypoint' | 'device';
 }
 
-export type FixedMarker = AirportMarker | FirMarker | DotMarker;
+type FixedMarker = AirportMarker | FirMarker | DotMarker;
 export type MapMarker = NotamMarker | FixedMarker;
 
 /** Everything that a map view draws. */

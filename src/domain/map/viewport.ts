@@ -16,7 +16,7 @@ export interface ScreenPoint {
   y: number;
 }
 
-export interface Insets {
+interface Insets {
   top: number;
   right: number;
   bottom: number;

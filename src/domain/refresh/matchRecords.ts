@@ -6,7 +6,7 @@ interface SerializedRecord {
   recordJson: string;
 }
 
-export interface ChangedRecord {
+interface ChangedRecord {
   key: string;
   record: NotamRecord;
 }

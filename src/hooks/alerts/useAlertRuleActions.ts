@@ -1,12 +1,13 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 
 import { type AlertRule, getRuleTarget } from '@/domain/alert/alertRule';
+import { describeSaveFailure } from '@/domain/text/storageMessages';
 import { useRefresh } from '@/hooks/refresh/useRefresh';
 import { useServiceMutation } from '@/hooks/useServiceMutation';
 import { deleteAlertRule, saveAlertRule, type SaveAlertRuleInput } from '@/services/alerts/alertRules';
 
+import { useStartAlertSync } from './useAlertSync';
 import { useNotificationPermission } from './useNotificationPermission';
-import { useStartAlertSync } from './useStartAlertSync';
 
 /** The mutation settles once the rule is saved. The permission prompt, the sync and the fetch continue after it. */
 export function useSaveAlertRule(): UseMutationResult<void, Error, SaveAlertRuleInput> {
@@ -20,7 +21,7 @@ export function useSaveAlertRule(): UseMutationResult<void, Error, SaveAlertRule
     if (!rule.enabled) return;
     void requestPermission();
     void refreshLocations([getRuleTarget(rule)]);
-  }, "Couldn't save the alert. Check that your device has free storage.");
+  }, describeSaveFailure('the alert'));
 }
 
 /** The mutation asks for confirmation, and its result is whether the rule was deleted. */

@@ -1,6 +1,7 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 
 import type { FlightDetails } from '@/domain/flight/flight';
+import { describeSaveFailure } from '@/domain/text/storageMessages';
 import { useRefresh } from '@/hooks/refresh/useRefresh';
 import { useServiceMutation } from '@/hooks/useServiceMutation';
 import { saveFlightDetails } from '@/services/routes/routeActions';
@@ -11,5 +12,5 @@ export function useSaveFlightDetails(routeId: string): UseMutationResult<void, E
   return useServiceMutation(async (context, flight: FlightDetails | null) => {
     await saveFlightDetails(context, { routeId, flight });
     if (flight) void refreshRoutes({ routeIds: [routeId], isStaleOnly: true });
-  }, "Couldn't save the flight details. Check that your device has free storage.");
+  }, describeSaveFailure('the flight details'));
 }

@@ -13,13 +13,13 @@ import {
   type Viewport,
 } from '@/domain/map/viewport';
 
-/** How far above the middle a revealed position ends up, as a share of the height. */
-const REVEAL_OFFSET_SHARE = 0.1;
+/** The offset of a revealed position above the centre, as a fraction of the height. */
+const REVEAL_OFFSET_FRACTION = 0.1;
 
-export interface CameraState {
-  /** Where the map was last told to go. */
+interface CameraState {
+  /** The viewport that was last requested. */
   target: Viewport;
-  /** What the map shows. */
+  /** The viewport that the map last reported. */
   viewport: Viewport;
 }
 
@@ -64,7 +64,10 @@ export function useMapCamera({ extent, fitKey, ...fitOptions }: MapCameraOptions
     const { y } = convertToScreenPoint(viewport, position);
     if (y > viewport.height / 2) {
       moveTo(
-        convertToPosition(viewport, { x: viewport.width / 2, y: y + viewport.height * REVEAL_OFFSET_SHARE }),
+        convertToPosition(viewport, {
+          x: viewport.width / 2,
+          y: y + viewport.height * REVEAL_OFFSET_FRACTION,
+        }),
         viewport.zoom,
       );
     }

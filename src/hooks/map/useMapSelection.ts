@@ -3,14 +3,14 @@ import { useMemo, useState } from 'react';
 import type { MapEntry } from '@/domain/map/mapContent';
 
 export interface MapSelection {
-  /** The NOTAMs at the tapped spot, in paging order. */
+  /** The NOTAMs at the tapped position, in paging order. */
   entries: MapEntry[];
   index: number;
   selectEntries(entries: MapEntry[]): void;
   selectIndex(index: number): void;
 }
 
-/** Holds keys, so that a refresh updates the selected NOTAMs and drops those that are gone. */
+/** Holds keys, so that a refresh updates the selected NOTAMs and deselects the removed ones. */
 export function useMapSelection(entriesByKey: ReadonlyMap<string, MapEntry>): MapSelection {
   const [keys, setKeys] = useState<string[]>([]);
   const [selectedKey, setSelectedKey] = useState<string>();

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useServices } from '@/contexts/services';
 import { describeFailures, type LocationFailure } from '@/domain/location/failureMessages';
 import type { LocationId } from '@/domain/location/location';
+import { FREE_STORAGE_ADVICE } from '@/domain/text/storageMessages';
 import { showToast } from '@/hooks/showToast';
 import type { RefreshOptions } from '@/services/refresh/refreshCodes';
 import { refreshLocations } from '@/services/refresh/refreshLocations';
@@ -26,7 +27,7 @@ async function reportFailures(refresh: Promise<LocationFailure[]>, options?: Ref
     const isSilent = options?.isStaleOnly && failures.every(isPersistentCondition);
     if (failures.length > 0 && !isSilent) showToast(describeFailures(failures), 'error');
   } catch {
-    showToast("Couldn't finish the refresh. Check that your device has free storage.", 'error');
+    showToast(`Couldn't finish the refresh. ${FREE_STORAGE_ADVICE}`, 'error');
   }
 }
 

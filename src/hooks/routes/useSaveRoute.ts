@@ -1,6 +1,7 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 
 import type { Route } from '@/domain/route/route';
+import { describeSaveFailure } from '@/domain/text/storageMessages';
 import { useRefresh } from '@/hooks/refresh/useRefresh';
 import { useServiceMutation } from '@/hooks/useServiceMutation';
 import { saveRoute, type SaveRouteInput } from '@/services/routes/saveRoute';
@@ -12,5 +13,5 @@ export function useSaveRoute(): UseMutationResult<Route, Error, SaveRouteInput> 
     const route = await saveRoute(context, input);
     void refreshRoutes({ routeIds: [route.id] });
     return route;
-  }, "Couldn't save the route. Check that your device has free storage.");
+  }, describeSaveFailure('the route'));
 }

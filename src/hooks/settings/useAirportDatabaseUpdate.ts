@@ -1,18 +1,21 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { describeSaveFailure } from '@/domain/text/storageMessages';
 import { showToast, type ToastType } from '@/hooks/showToast';
 import { useServiceMutation } from '@/hooks/useServiceMutation';
 import type { DownloadProgress } from '@/ports/device';
 import { updateAirportDatabase, type UpdateOutcome } from '@/services/airports/updateAirportDatabase';
 
+const DATABASE_KEPT_NOTE = 'Your current database is kept.';
+
 function describeFailure(cause: string): [string, ToastType] {
-  return [`${cause} Your current database is kept.`, 'error'];
+  return [`${cause} ${DATABASE_KEPT_NOTE}`, 'error'];
 }
 
 const OUTCOME_TOASTS: Record<UpdateOutcome, [string, ToastType]> = {
   updated: ['Airport database updated.', 'success'],
   upToDate: ['The airport database is up to date.', 'success'],
-  cancelled: ['Update cancelled. Your current database is kept.', 'info'],
+  cancelled: [`Update cancelled. ${DATABASE_KEPT_NOTE}`, 'info'],
   notConfigured: describeFailure('This build has no address to download updates from.'),
   offline: describeFailure("You're offline."),
   downloadFailed: describeFailure("The download didn't finish. Try again later."),
@@ -41,10 +44,13 @@ export function useAirportDatabaseUpdate(): AirportDatabaseUpdate {
   const controllerRef = useRef<AbortController>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  const { mutate, isPending } = useServiceMutation(async (context, signal: AbortSignal) => {
-    const outcome = await updateAirportDatabase(context, { signal, onProgress: setProgress });
-    showToast(...OUTCOME_TOASTS[outcome]);
-  }, "Couldn't save the update. Check that your device has free storage. Your current database is kept.");
+  const { mutate, isPending } = useServiceMutation(
+    async (context, signal: AbortSignal) => {
+      const outcome = await updateAirportDatabase(context, { signal, onProgress: setProgress });
+      showToast(...OUTCOME_TOASTS[outcome]);
+    },
+    `${describeSaveFailure('the update')} ${DATABASE_KEPT_NOTE}`,
+  );
 
   return {
     progress: isPending ? progress : null,

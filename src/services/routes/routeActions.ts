@@ -1,11 +1,11 @@
 import type { Filter } from '@/domain/filter/filter';
-import type { FlightDetails } from '@/domain/flight/flight';
+import { type FlightDetails, isChangeToVfr } from '@/domain/flight/flight';
 import { reverseAirports } from '@/domain/route/reverseAirports';
 import type { FlightPathGeometry, Route } from '@/domain/route/route';
 import { suggestFlightName } from '@/domain/route/suggestName';
 import { loadNamedLocations } from '@/services/airports/loadNamedLocations';
 import type { ServiceContext } from '@/services/serviceContext';
-import { removeRoute, updateRoute } from '@/storage/routeRepository';
+import { deleteRouteRow, updateRoute } from '@/storage/routeRepository';
 
 import { changeRoute, resolveDraft } from './saveRoute';
 
@@ -25,8 +25,8 @@ export function saveFlightDetails(
   { routeId, flight }: { routeId: string; flight: FlightDetails | null },
 ): Promise<Route> {
   return changeRoute(context, routeId, async (route) => {
-    const isChangedToVfr = flight?.flightRules === 'VFR' && route.flight?.flightRules !== 'VFR';
-    if (!isChangedToVfr || route.geometry.type !== 'flightpath') return { flight };
+    if (!isChangeToVfr(route.flight, flight?.flightRules) || route.geometry.type !== 'flightpath')
+      return { flight };
     const geometry = { ...route.geometry, includeEnRouteAirports: true };
     return { ...(await resolveDraft(context, { ...route, geometry }, route)), flight };
   });
@@ -82,5 +82,5 @@ export function reorderRoutes(context: ServiceContext, routeIds: string[]): Prom
 }
 
 export function deleteRoute(context: ServiceContext, routeId: string): Promise<void> {
-  return context.database.write(['routes'], (orm) => removeRoute(orm, routeId));
+  return context.database.write(['routes'], (orm) => deleteRouteRow(orm, routeId));
 }

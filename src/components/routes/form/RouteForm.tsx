@@ -40,7 +40,7 @@ export function RouteForm({ drawing, ...source }: RouteFormProps): ReactNode {
   }, [drawing]);
 
   function openDrawArea(): void {
-    navigation.navigate('DrawArea', { form: { name: form.draft.name, geometry: values.drawing } });
+    navigation.navigate('DrawArea', { form: { geometry: values.drawing } });
   }
 
   function selectType(type: RouteType): void {
