@@ -1,5 +1,8 @@
 const path = require('node:path');
 
+// A zone far from UTC, so that code which reads a time as local fails on every machine.
+process.env.TZ = 'Pacific/Auckland';
+
 /** Packages that are published as ES modules or as untranspiled source. */
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',

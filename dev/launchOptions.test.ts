@@ -10,7 +10,7 @@ it('prefers the query parameter to the start time', () => {
   expect(parseLaunchOptions('?now=2027-03-01T09:00:00Z', '2020-01-01T00:00:00Z').now).toBe(NOW);
 });
 
-it('leaves the clock alone when the start time is empty', () => {
+it('sets no time when the start time is empty', () => {
   expect(parseLaunchOptions('', '').now).toBeUndefined();
 });
 

@@ -22,6 +22,7 @@ describe('the bundled airport database', () => {
     ['EKRN', 'ESAA'],
     ['SOCA', 'SOOO'],
     ['UHMA', 'UHMM'],
+    ['UMKK', 'UMKK'],
     ['NZAA', 'NZZC'],
   ])('puts %s in %s', (icao, expectedFirId) => {
     expect(airports.find((airport) => airport.icao === icao)?.firIds).toEqual([expectedFirId]);

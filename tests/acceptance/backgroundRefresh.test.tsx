@@ -1,16 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { MS_PER_HOUR } from '@/domain/time/time';
 import { refreshRoutes } from '@/services/refresh/refreshRoutes';
 import { RUNWAY_RECORD, saveListRoute, TAXIWAY_RECORD } from '@tests/support/refreshFixtures';
-import { applyExternalChange, pressControl, renderApp } from '@tests/support/renderApp';
+import { applyExternalChange, pressControl, renderApp, setSwitch } from '@tests/support/renderApp';
 import { chooseRouteOption } from '@tests/support/routeActions';
 import { createTestContext, type TestContext } from '@tests/support/testPorts';
-
-async function setSwitch(name: string, isOn: boolean): Promise<void> {
-  const control = await screen.findByRole('switch', { name });
-  await applyExternalChange(() => fireEvent(control, 'valueChange', isOn));
-}
 
 async function enableBackgroundRefresh(context: TestContext): Promise<void> {
   await renderApp(context);

@@ -6,17 +6,12 @@ import { MS_PER_HOUR } from '@/domain/time/time';
 import { refreshRoutes } from '@/services/refresh/refreshRoutes';
 import { saveFlightDetails } from '@/services/routes/routeActions';
 import { saveRoute } from '@/services/routes/saveRoute';
-import { buildFlightPath, buildNotamRecord, buildRouteDraft, NOW } from '@tests/support/factories';
-import { chooseMenuAction } from '@tests/support/notamScreens';
-import { applyExternalChange, pressControl, renderApp } from '@tests/support/renderApp';
+import { buildFlight, buildFlightPath, buildNotamRecord, buildRouteDraft } from '@tests/support/factories';
+import { chooseMenuAction, getRowName, renderOpenRoute } from '@tests/support/notamScreens';
+import { applyExternalChange, pressControl, renderApp, setSwitch } from '@tests/support/renderApp';
 import { createTestContext } from '@tests/support/testPorts';
 
-const FLIGHT: FlightDetails = {
-  departureAt: NOW,
-  durationMinutes: 60,
-  maxAltitudeFt: 5000,
-  flightRules: 'IFR',
-};
+const FLIGHT = buildFlight();
 
 async function openRoute({ flight = null as FlightDetails | null, text = 'LVP WHEN VIS <800M' } = {}) {
   const records = [
@@ -68,6 +63,17 @@ describe('flight details', () => {
     await waitFor(() => expect(notamSource.requestedCodes).toContain('EGVN'));
   });
 
+  it('collapses an exercise above the flight, and shows its levels on request', async () => {
+    const icaoMessage = 'A) EGTT E) AIR REFUELLING\nF) FL240 G) FL310';
+    const record = buildNotamRecord({ location: 'EGTT', text: 'AIR REFUELLING', icaoMessage });
+    const { context, route } = await renderOpenRoute([record]);
+    await applyExternalChange(() => saveFlightDetails(context, { routeId: route.id, flight: FLIGHT }));
+
+    await pressControl('1 above your flight');
+
+    expect(screen.getByRole('button', { name: getRowName(record) })).toHaveTextContent(/FL240 – FL310/);
+  });
+
   it('clears a saved flight', async () => {
     await openRoute({ flight: FLIGHT });
 
@@ -100,7 +106,7 @@ describe('sharing a briefing', () => {
     const shareText = jest.spyOn((await openRoute({ flight: FLIGHT })).shareSheet, 'shareText');
 
     await chooseMenuAction('Share briefing');
-    fireEvent(await screen.findByLabelText('Include everything'), 'valueChange', true);
+    await setSwitch('Include everything', true);
     await pressControl('As text');
 
     expect(shareText.mock.lastCall?.[0].message).toContain('TWY A CLSD');

@@ -5,7 +5,7 @@ import { DEFAULT_FILTER } from '@/domain/filter/filter';
 import type { NotamRecord } from '@/domain/notam/notamRecord';
 import { MS_PER_HOUR } from '@/domain/time/time';
 import { saveFilter, saveFlightDetails } from '@/services/routes/routeActions';
-import { addHoursToNow, buildNotamRecord } from '@tests/support/factories';
+import { addHoursToNow, buildFlight, buildNotamRecord } from '@tests/support/factories';
 import { layOutMap, moveMap, tapMap, tapMarker } from '@tests/support/mapActions';
 import { mapCommands } from '@tests/support/mapsMock';
 import { getListedIds, getRowName, openHomeRoute, renderOpenRoute } from '@tests/support/notamScreens';
@@ -44,6 +44,26 @@ describe('NOTAMs on the map', () => {
 
     expect(await screen.findByLabelText('EGLL, 1 NOTAM, critical')).toBeOnTheScreen();
   });
+
+  it.each([
+    ['0800-1000', 'Active until 10:00Z'],
+    ['1200-1400', 'Next in 3 h'],
+  ])(
+    'gives a closure for %s the status "%s" in the list, on the map and in the detail',
+    async (schedule, status) => {
+      const record = buildNotamRecord({ text: 'AD CLSD', schedule });
+      await renderOpenRoute([record]);
+      expect(await screen.findByText(status)).toBeOnTheScreen();
+
+      await openMap();
+      await tapMarker(/^EGLL, 1 NOTAM/);
+      expect(screen.getByText(status)).toBeOnTheScreen();
+
+      await pressControl(getRowName(record));
+      await screen.findByRole('heading', { name: record.number });
+      expect(screen.getByText(status)).toBeOnTheScreen();
+    },
+  );
 
   it("opens an airport's most severe NOTAM first", async () => {
     await renderRouteMap([TAXIWAY_RECORD, RUNWAY_RECORD]);
@@ -125,12 +145,7 @@ describe('what the map leaves out', () => {
       buildNotamRecord({ number: 'A0201/27', text: 'TWY B CLSD', endHours: 2 }),
       buildNotamRecord({ number: 'A0202/27', text: 'AD CLSD', startHours: 11 }),
     ]);
-    const flight = {
-      departureAt: addHoursToNow(12),
-      durationMinutes: 60,
-      maxAltitudeFt: 5000,
-      flightRules: 'IFR' as const,
-    };
+    const flight = buildFlight({ departureAt: addHoursToNow(12) });
 
     await applyExternalChange(() => saveFlightDetails(context, { routeId: route.id, flight }));
 

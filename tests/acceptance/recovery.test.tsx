@@ -1,11 +1,9 @@
-import { render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { App } from '@/App';
-import { createNativeComponents } from '@/components/nativeComponents';
 import { saveRoute } from '@/services/routes/saveRoute';
 import { startServices } from '@/services/startServices';
 import { buildRouteDraft } from '@tests/support/factories';
-import { pressControl } from '@tests/support/renderApp';
+import { mountApp, pressControl } from '@tests/support/renderApp';
 import { createTestContext } from '@tests/support/testPorts';
 
 async function createDeviceWithRoute() {
@@ -14,21 +12,12 @@ async function createDeviceWithRoute() {
   return context;
 }
 
-function launchApp(ports) {
-  render(
-    <App
-      getServiceContext={startServices(ports)}
-      components={createNativeComponents({ hasGoogleMapsApiKey: true })}
-    />,
-  );
-}
-
 afterEach(() => jest.restoreAllMocks());
 
 it('recovers with the routes intact from a database that did not open', async () => {
   const ports = await createDeviceWithRoute();
   jest.spyOn(ports, 'openDatabaseConnection').mockRejectedValueOnce(new Error('database is locked'));
-  launchApp(ports);
+  mountApp(startServices(ports));
   await screen.findByText("Couldn't open your data");
 
   await pressControl('Try again');
@@ -43,7 +32,7 @@ it('recovers with the routes intact from a render error', async () => {
   const getNow = jest.spyOn(ports.clock, 'getNow').mockImplementation(() => {
     throw new Error('render failure');
   });
-  launchApp(ports);
+  mountApp(startServices(ports));
   await screen.findByText('Something went wrong');
   getNow.mockRestore();
 

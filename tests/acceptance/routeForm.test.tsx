@@ -1,11 +1,11 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
 import type { Route, RouteDraft } from '@/domain/route/route';
 import { refreshRoutes } from '@/services/refresh/refreshRoutes';
 import { saveRoute } from '@/services/routes/saveRoute';
 import { getRoutes } from '@/storage/routeRepository';
 import { buildFlightPath, buildNotamRecord, buildRouteDraft } from '@tests/support/factories';
-import { applyExternalChange, pressControl, renderApp } from '@tests/support/renderApp';
+import { pressControl, renderApp, setSwitch } from '@tests/support/renderApp';
 import {
   chooseLocation,
   chooseRouteOption,
@@ -45,10 +45,6 @@ async function openSavedRoute(
 
 function findFirChip(firId: string) {
   return screen.findByRole('button', { name: new RegExp(`^Remove ${firId}`) });
-}
-
-async function turnSwitchOn(name: string): Promise<void> {
-  await applyExternalChange(() => fireEvent(screen.getByLabelText(name), 'valueChange', true));
 }
 
 async function saveForm(): Promise<Route> {
@@ -102,7 +98,7 @@ describe('flight path', () => {
   it('reports the cap on airports along the route', async () => {
     await openSavedRoute();
 
-    await turnSwitchOn('Airports along the route');
+    await setSwitch('Airports along the route', true);
 
     expect(await screen.findByText(/^50 nearest of \d+, out to \d+ nm/)).toBeOnTheScreen();
   });
@@ -220,7 +216,7 @@ describe('notifications', () => {
     context.notifier.setPermissionStatus('undetermined');
     await openSavedRoute();
 
-    await turnSwitchOn('Notify on new NOTAMs');
+    await setSwitch('Notify on new NOTAMs', true);
 
     expect(await context.notifier.getPermissionStatus()).toBe('granted');
   });
@@ -229,7 +225,7 @@ describe('notifications', () => {
     context.notifier.setPermissionStatus('denied');
     await openSavedRoute();
 
-    await turnSwitchOn('Notify on new NOTAMs');
+    await setSwitch('Notify on new NOTAMs', true);
 
     expect(await screen.findByText(/^Notifications are off/)).toBeOnTheScreen();
     expect((await saveForm()).notifyNew).toBe(true);

@@ -1,24 +1,16 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { refreshRoutes } from '@/services/refresh/refreshRoutes';
-import { saveRoute } from '@/services/routes/saveRoute';
 import { loadBundledDatabaseFile } from '@/storage/bundledAirportDatabase';
 import { createFakeFileDownloader } from '@dev/fakes/fakeFileDownloader';
-import { addHoursToNow, buildNotamRecord, buildRouteDraft } from '@tests/support/factories';
-import { pressControl, renderApp } from '@tests/support/renderApp';
+import { addHoursToNow } from '@tests/support/factories';
+import { createLoadedRoute, TAXIWAY_RECORD } from '@tests/support/refreshFixtures';
+import { pressControl, renderApp, setSwitch } from '@tests/support/renderApp';
 import { createTestContext, startTestContext } from '@tests/support/testPorts';
 
 async function openSettings(context) {
   await renderApp(context);
   await pressControl('Settings');
-}
-
-async function createLoadedContext() {
-  const context = await createTestContext({ records: [buildNotamRecord()] });
-  await saveRoute(context, { draft: buildRouteDraft() });
-  await refreshRoutes(context);
-  return context;
 }
 
 it('keeps the appearance across a restart', async () => {
@@ -36,7 +28,7 @@ it('reports a setting that could not be saved and leaves it unchanged', async ()
   await openSettings(context);
   context.keyValueStorage.setItem = () => Promise.reject(new Error('disk full'));
 
-  fireEvent(screen.getByRole('switch', { name: 'Local time' }), 'valueChange', true);
+  await setSwitch('Local time', true);
 
   expect(await screen.findByText(/^Couldn't save the setting/)).toBeOnTheScreen();
   expect(screen.getByRole('switch', { name: 'Local time' })).not.toBeChecked();
@@ -73,7 +65,8 @@ it('says that the store was unreachable', async () => {
 
 describe('Clear cached NOTAMs', () => {
   it('leaves the route as not loaded', async () => {
-    await openSettings(await createLoadedContext());
+    const { context } = await createLoadedRoute([TAXIWAY_RECORD]);
+    await openSettings(context);
 
     await pressControl(/^Clear cached NOTAMs, 1 NOTAM/);
     await screen.findByText('Cached NOTAMs cleared.');
@@ -83,7 +76,7 @@ describe('Clear cached NOTAMs', () => {
   });
 
   it('clears nothing when the confirmation is declined', async () => {
-    const context = await createLoadedContext();
+    const { context } = await createLoadedRoute([TAXIWAY_RECORD]);
     const requestConfirmation = jest.spyOn(context.dialogs, 'requestConfirmation').mockResolvedValue(false);
     await openSettings(context);
 

@@ -1,6 +1,7 @@
 import type { Airport } from '@/domain/airport/airport';
 import type { BriefingItem, BriefingLocation } from '@/domain/briefing/briefing';
 import { DEFAULT_FILTER } from '@/domain/filter/filter';
+import type { FlightDetails } from '@/domain/flight/flight';
 import type { Notam } from '@/domain/notam/notam';
 import type { NotamRecord } from '@/domain/notam/notamRecord';
 import type { FlightPathGeometry, Route, RouteDraft } from '@/domain/route/route';
@@ -116,6 +117,11 @@ export function buildFlightPath(overrides: Partial<FlightPathGeometry> = {}): Fl
     includeEnRouteAirports: false,
     ...overrides,
   };
+}
+
+/** IFR for an hour from `NOW`, up to 5,000 ft. */
+export function buildFlight(overrides: Partial<FlightDetails> = {}): FlightDetails {
+  return { departureAt: NOW, durationMinutes: 60, maxAltitudeFt: 5000, flightRules: 'IFR', ...overrides };
 }
 
 export function buildRouteDraft(overrides: Partial<RouteDraft> = {}): RouteDraft {

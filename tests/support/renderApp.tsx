@@ -1,6 +1,6 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 
-import { App } from '@/App';
+import { App, type AppProps } from '@/App';
 import { createNativeComponents } from '@/components/nativeComponents';
 
 import type { TestContext } from './testPorts';
@@ -15,19 +15,24 @@ function wrapProgressInAct({ refreshStore }: TestContext): void {
   refreshStore.subscribe = (listener) => subscribe((...states) => act(() => listener(...states)));
 }
 
-/** Renders the whole app, with the phone's components, and waits for its first screen. */
-export async function renderApp(
-  context: TestContext,
+/** Renders the whole app with the phone's components. */
+export function mountApp(
+  getServiceContext: AppProps['getServiceContext'],
   { hasGoogleMapsApiKey = true }: RenderAppOptions = {},
-): Promise<void> {
-  wrapProgressInAct(context);
+): void {
   render(
     <App
-      getServiceContext={async () => context}
+      getServiceContext={getServiceContext}
       components={createNativeComponents({ hasGoogleMapsApiKey })}
     />,
   );
-  await screen.findByRole('button', { name: 'Settings' });
+}
+
+/** Mounts the app and waits for its first screen, which the target of a notification can cover. */
+export async function renderApp(context: TestContext, options?: RenderAppOptions): Promise<void> {
+  wrapProgressInAct(context);
+  mountApp(async () => context, options);
+  await screen.findByRole('button', { name: 'Settings', includeHiddenElements: true });
 }
 
 /** Waits for a control with the accessible name `name`, then presses it. */
@@ -41,4 +46,9 @@ export async function pressControl(
 /** Applies a change from outside the app, such as to the clock or the network, and lets React process it. */
 export async function applyExternalChange(change: () => unknown): Promise<void> {
   await act(async () => void (await change()));
+}
+
+export async function setSwitch(name: string, isOn: boolean): Promise<void> {
+  const control = await screen.findByRole('switch', { name });
+  await applyExternalChange(() => fireEvent(control, 'valueChange', isOn));
 }

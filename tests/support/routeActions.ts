@@ -1,5 +1,4 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { Modal } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
 import { applyExternalChange, pressControl } from './renderApp';
@@ -30,8 +29,4 @@ export async function chooseLocation(label: string, code: string): Promise<void>
 export async function chooseRouteOption(routeName: string, optionTitle: string): Promise<void> {
   await pressControl(`Options for ${routeName}`);
   await pressControl(optionTitle);
-  // iOS runs the option once the modal reports its dismissal, which the mocked modal never does.
-  await applyExternalChange(() =>
-    screen.UNSAFE_queryAllByType(Modal).forEach(({ props }) => props.onDismiss?.()),
-  );
 }

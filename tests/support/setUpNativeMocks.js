@@ -64,3 +64,21 @@ jest.mock('react-native/Libraries/Components/Switch/Switch', () => ({
   __esModule: true,
   default: (props) => require('react/jsx-runtime').jsx('RCTSwitch', { role: 'switch', ...props }),
 }));
+
+// iOS reports when a modal has been dismissed, which the preset's mock does not.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const PresetModal = jest.requireActual('@react-native/jest-preset/jest/mocks/Modal').default;
+  class Modal extends PresetModal {
+    componentDidUpdate(previousProps) {
+      const isDismissed = previousProps.visible && !this.props.visible;
+      if (isDismissed && require('react-native').Platform.OS === 'ios') this.props.onDismiss?.();
+    }
+  }
+  return { __esModule: true, default: Modal };
+});
+
+// FlashList sets its loaded state in an animation frame, outside the test's own `act` calls.
+jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad'),
+  useOnListLoad: () => ({ isLoaded: true }),
+}));

@@ -35,6 +35,7 @@ it('holds every NOTAM exactly once, as an item or as a copy', () => {
 
       expect(heldNotams.map(({ key }) => key).sort()).toEqual(notams.map(({ key }) => key).sort());
     }),
+    { seed: 1 },
   );
 });
 
@@ -45,6 +46,7 @@ it('lists the same copy whatever the order of the rows', () => {
     fc.property(notamsArbitrary, (notams) => {
       expect(getListedKeys([...notams].reverse())).toEqual(getListedKeys(notams));
     }),
+    { seed: 1 },
   );
 });
 

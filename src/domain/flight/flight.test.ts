@@ -1,19 +1,8 @@
-import { addHoursToNow, NOW } from '@tests/support/factories';
+import { addHoursToNow, buildFlight, NOW } from '@tests/support/factories';
 
-import {
-  describeExclusions,
-  type ExclusionReason,
-  type FlightDetails,
-  formatFlight,
-  getApplicableFlight,
-} from './flight';
+import { describeExclusions, type ExclusionReason, formatFlight, getApplicableFlight } from './flight';
 
-const flight: FlightDetails = {
-  departureAt: NOW,
-  durationMinutes: 120,
-  maxAltitudeFt: 35_000,
-  flightRules: 'IFR',
-};
+const flight = buildFlight({ durationMinutes: 120, maxAltitudeFt: 35_000 });
 
 describe('getApplicableFlight', () => {
   it('applies while the flight is under way', () => {

@@ -4,6 +4,7 @@ import type { BriefingItem } from '@/domain/briefing/briefing';
 import { buildSections } from '@/domain/list/sections';
 import type { AltitudeLimit, Notam } from '@/domain/notam/notam';
 import { MS_PER_MINUTE } from '@/domain/time/time';
+import { decodeDomesticText } from '@tests/support/decodeRecord';
 import {
   addHoursToNow,
   buildBriefingItem,
@@ -129,6 +130,14 @@ describe('distance', () => {
   it('excludes a distant area that has no Q-line position', () => {
     const areas: Notam['areas'] = [{ type: 'circle', center: { lat: 48, lon: 0 }, radiusNm: 3 }];
     expect(findExclusion({ areas })?.label).toBe('117 nm from your route');
+  });
+
+  it('excludes a distant US flight restriction by the circle in its text', () => {
+    const notam = decodeDomesticText(
+      'AIRSPACE LAKE CITY..TEMPORARY FLIGHT RESTRICTIONS WI 10NM RADIUS OF 480000N0000000E SFC-6000FT',
+      { location: 'ZBW', icaoLocation: 'KZBW' },
+    );
+    expect(findExclusion(notam)).toEqual({ reason: 'distance', label: '110 nm from your route' });
   });
 
   const surroundingPoints = [

@@ -29,6 +29,7 @@ describe('getCoveringBoxes', () => {
       fc.property(corridorArbitrary, ({ path, bufferNm, position }) => {
         expect(isCovered(getCoveringBoxes(path, bufferNm), position)).toBe(true);
       }),
+      { seed: 1 },
     );
   });
 });

@@ -44,6 +44,7 @@ describe('createPathProjector', () => {
 
         expect(Math.abs(distanceNm - expectedNm)).toBeLessThan(sampleSpacingNm);
       }),
+      { seed: 1 },
     );
   });
 });

@@ -46,7 +46,7 @@ describe('convertStrokeToPath', () => {
     expect(convertStrokeToPath(stroke, VIEWPORT)).toContainEqual({ lat: 47, lon: 8 });
   });
 
-  it('limits the vertices of a scribble', () => {
+  it('limits the vertices of a long spiral', () => {
     const stroke = range(2000).map((index) => ({
       x: 195 + (index / 12) * Math.cos(index / 20),
       y: 422 + (index / 12) * Math.sin(index / 20),
@@ -77,7 +77,7 @@ describe('radius steps', () => {
     expect(findRadiusStepIndex(50) / RADIUS_STEPS_NM.length).toBeGreaterThan(1 / 3);
   });
 
-  it('place a radius between steps at the nearest one', () => {
+  it('round a radius to the nearest step', () => {
     expect(RADIUS_STEPS_NM[findRadiusStepIndex(104)]).toBe(100);
   });
 });

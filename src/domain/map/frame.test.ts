@@ -89,6 +89,7 @@ it.each([5, 180])('draws, clusters or counts every NOTAM in view around longitud
 
       expect(difference(notamsInView, reachableNotams)).toEqual([]);
     }),
+    { seed: 1 },
   );
 });
 
@@ -115,7 +116,9 @@ describe('with 10,000 NOTAMs', () => {
 
 describe('areas', () => {
   const smallArea = buildTestScene([buildNotam({ areas: [buildCircle(CENTER, 3)] })]);
-  const crowd = buildNotams(OVERLAY_LIMITS.areas, (index) => ({ areas: [buildCircle(CENTER, 20 + index)] }));
+  const notamsAtLimit = buildNotams(OVERLAY_LIMITS.areas, (index) => ({
+    areas: [buildCircle(CENTER, 20 + index)],
+  }));
 
   it('shows an area that is too small to see as a marker', () => {
     expect(buildTestFrame(smallArea, buildViewport(CENTER, 5))).toMatchObject({
@@ -146,7 +149,7 @@ describe('areas', () => {
   it('draws a critical area before larger ones when the limit is reached', () => {
     const critical = buildNotam({ severity: 'critical', areas: [buildCircle(CENTER, 10)] });
 
-    const frame = buildTestFrame(buildTestScene([...crowd, critical]), buildViewport(CENTER, 8));
+    const frame = buildTestFrame(buildTestScene([...notamsAtLimit, critical]), buildViewport(CENTER, 8));
 
     expect(getAreaShapes(frame).flatMap(({ notams }) => notams)).toContain(critical);
   });
@@ -155,7 +158,7 @@ describe('areas', () => {
     const distant = buildNotam({ severity: 'information', areas: [buildCircle({ lat: 50, lon: 12 }, 300)] });
     const viewport = buildViewport(CENTER, 8);
 
-    const [marker] = buildTestFrame(buildTestScene([...crowd, distant]), viewport).notamMarkers;
+    const [marker] = buildTestFrame(buildTestScene([...notamsAtLimit, distant]), viewport).notamMarkers;
 
     expect(convertToScreenPoint(viewport, marker.position).x).toBeCloseTo(viewport.width, 0);
   });

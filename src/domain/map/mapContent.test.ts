@@ -1,11 +1,11 @@
 import type { RouteBriefing } from '@/domain/briefing/briefing';
 import { DEFAULT_FILTER } from '@/domain/filter/filter';
-import type { FlightDetails } from '@/domain/flight/flight';
 import type { Route } from '@/domain/route/route';
 import {
   addHoursToNow,
   buildBriefingItem,
   buildBriefingLocation,
+  buildFlight,
   buildRoute,
   NOW,
 } from '@tests/support/factories';
@@ -21,12 +21,7 @@ const NIGHT_RUNWAY = buildBriefingItem(
   { notamId: 'A0002/27', category: 'runway', effectiveStart: addHoursToNow(11) },
   { location },
 );
-const NIGHT_FLIGHT: FlightDetails = {
-  departureAt: addHoursToNow(12),
-  durationMinutes: 60,
-  maxAltitudeFt: 5000,
-  flightRules: 'IFR',
-};
+const NIGHT_FLIGHT = buildFlight({ departureAt: addHoursToNow(12) });
 
 function buildBriefing(routeFields: Partial<Route>): RouteBriefing {
   return {

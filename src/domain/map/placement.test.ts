@@ -1,4 +1,5 @@
 import type { Notam } from '@/domain/notam/notam';
+import { decodeIcaoMessage } from '@tests/support/decodeRecord';
 import { buildAirport, buildNotam } from '@tests/support/factories';
 import { buildCircle, buildPolygon } from '@tests/support/mapFixtures';
 
@@ -26,6 +27,13 @@ describe('getPlacement', () => {
     const notam = buildNotam({ ...RESTRICTION, radiusNm: 60, areas: [TRIANGLE], hasUnknownShape: true });
 
     expect(getPlacement(notam, null).areas.map(({ precision }) => precision)).toEqual(['exact', 'unknown']);
+  });
+
+  it('draws the Q-line circle for an area with only two corners', () => {
+    const notam = decodeIcaoMessage(
+      'Q) EGTT/QRTCA/IV/BO/W/000/050/5300N00200W012 A) EGTT E) TEMPO RESTRICTED AREA WI 530000N 0020000W - 530500N 0020000W',
+    );
+    expect(getPlacement(notam, null).areas).toMatchObject([{ area: buildCircle(CENTER, 12) }]);
   });
 
   it('draws a point and no circle when the radius is unknown', () => {

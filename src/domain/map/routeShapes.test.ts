@@ -32,6 +32,7 @@ it.each([
 
       expect(isInsideCorridor(probe, line, bufferNm)).toBe(distanceNm < bufferNm);
     }),
+    { seed: 1 },
   );
 });
 

@@ -20,6 +20,7 @@ describe('fitViewport', () => {
         const points = positions.map((each) => convertToScreenPoint(viewport, each));
         expect(points.filter(({ x, y }) => x < 29 || x > 341 || y < 199 || y > 745)).toEqual([]);
       }),
+      { seed: 1 },
     );
   });
 

@@ -147,6 +147,7 @@ describe('findFirIds', () => {
 
         expect(firIds).toContain(getCellId(position.lat, position.lon));
       }),
+      { seed: 1 },
     );
   });
 });

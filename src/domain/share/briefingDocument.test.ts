@@ -1,12 +1,12 @@
 import type { BriefingLocation, RouteBriefing } from '@/domain/briefing/briefing';
 import { DEFAULT_FILTER } from '@/domain/filter/filter';
-import type { FlightDetails } from '@/domain/flight/flight';
 import type { Notam } from '@/domain/notam/notam';
 import type { Route } from '@/domain/route/route';
 import {
   addHoursToNow,
   buildBriefingItem,
   buildBriefingLocation,
+  buildFlight,
   buildRoute,
   NOW,
 } from '@tests/support/factories';
@@ -15,12 +15,7 @@ import { type BriefingScope, buildBriefingDocument } from './briefingDocument';
 import { renderBriefingHtml } from './briefingHtml';
 import { formatBriefingText } from './briefingText';
 
-const FLIGHT: FlightDetails = {
-  departureAt: NOW,
-  durationMinutes: 95,
-  maxAltitudeFt: 35_000,
-  flightRules: 'IFR',
-};
+const FLIGHT = buildFlight({ durationMinutes: 95, maxAltitudeFt: 35_000 });
 const NOTAMS: Partial<Notam>[] = [
   { key: 'taxiway', notamId: 'A0101/27', text: 'TWY K CLSD' },
   {

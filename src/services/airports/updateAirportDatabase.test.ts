@@ -91,7 +91,7 @@ it('rolls back a replacement that fails at its last statement', async () => {
   );
   const airports = BUNDLED_FILE.airports.filter(([icao]) => icao !== 'EGLL');
 
-  await expect(runUpdate(context, buildFileText({ airports }))).rejects.toBeDefined();
+  await expect(runUpdate(context, buildFileText({ airports }))).rejects.toThrow('airport_database_meta');
 
   expect(await context.database.read((orm) => getAirports(orm, ['EGLL']))).toHaveLength(1);
 });

@@ -5,7 +5,7 @@ import { clearCachedNotams } from '@/services/refresh/notamCache';
 import { refreshRoutes } from '@/services/refresh/refreshRoutes';
 import { buildAlertRuleDraft, buildClosureRecord, buildHourlyRecords } from '@tests/support/alertFixtures';
 import { NOW } from '@tests/support/factories';
-import { TAXIWAY_RECORD } from '@tests/support/refreshFixtures';
+import { buildSuccessorRecord, TAXIWAY_RECORD } from '@tests/support/refreshFixtures';
 import { createTestContext, startTestContext, type TestContext } from '@tests/support/testPorts';
 
 import { deleteAlertRule, saveAlertRule } from './alertRules';
@@ -97,6 +97,12 @@ describe('a pending alert', () => {
     await refreshWith();
 
     expect(getPendingHours()).toEqual([]);
+  });
+
+  it('is replaced by the alert of its NOTAMR', async () => {
+    await refreshWith(buildSuccessorRecord(buildClosureRecord(20), 'R', 'A0210/27'));
+
+    expect(getPendingHours()).toEqual([18]);
   });
 
   it('is cancelled when its rule is disabled', async () => {

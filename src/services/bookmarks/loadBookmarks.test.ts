@@ -56,7 +56,7 @@ it('keeps the snapshot unchanged after the NOTAM expires and is dropped', async 
   expect(await loadSnapshots()).toEqual([notam]);
 });
 
-it('learns of a cancellation when no route has its location', async () => {
+it('records a cancellation when no route has its location', async () => {
   const { context, route, refreshWith, loadSnapshots } = await createBookmarkedClosure();
   await deleteRoute(context, route.id);
 
@@ -65,7 +65,7 @@ it('learns of a cancellation when no route has its location', async () => {
   expect(await loadSnapshots()).toMatchObject([{ withdrawal: { reason: 'cancelled' } }]);
 });
 
-it('learns of a replacement after the cache was cleared', async () => {
+it('records a replacement after the cache was cleared', async () => {
   const { context, refreshWith, loadSnapshots } = await createBookmarkedClosure();
   await clearCachedNotams(context);
 

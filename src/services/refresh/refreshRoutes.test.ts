@@ -65,6 +65,20 @@ describe('requests', () => {
     expect((await loadBriefing()).items).toMatchObject([{ location: { code: 'KW63' } }]);
   });
 
+  it("lists the NOTAM of an airport inside a drawn area, which its FIR's response lacks", async () => {
+    const context = await createTestContext({ records: [RUNWAY_RECORD] });
+    const draft = buildRouteDraft({
+      geometry: { type: 'mapArea', pathCoords: [{ lat: 51.5, lon: -0.5 }], radiusNm: 10 },
+    });
+    const { id } = await saveRoute(context, { draft });
+
+    await refreshRoutes(context);
+
+    expect((await loadRouteBriefing(context, id))?.items).toMatchObject([
+      { notam: { closure: 'runway' }, location: { code: 'EGLL', role: 'nearby' } },
+    ]);
+  });
+
   it('shows a location while a later one is still in flight', async () => {
     const context = await createTestContext({ records: [TAXIWAY_RECORD] });
     const { id } = await saveListRoute(context, ['EGLL']);

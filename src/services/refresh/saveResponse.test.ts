@@ -88,6 +88,23 @@ describe('NOTAMR and NOTAMC', () => {
     });
   });
 
+  it('applies a NOTAMC for two FIRs under both', async () => {
+    const firIds = ['EGTT', 'EGPX'];
+    const targets = firIds.map((location) => buildNotamRecord({ location, text: 'MIL EXER' }));
+    const { context, loadBriefing, refreshWith } = await createLoadedRoute(targets, ['EGLL', 'EGPH']);
+    const icaoMessage = 'A0120/27 NOTAMC A0101/27 A) EGTT EGPX B) 2703010900';
+    const cancellation = { ...targets[0], number: 'A0120/27', type: 'C', icaoMessage };
+    firIds.forEach((firId, index) => context.notamSource.setRecords(firId, [targets[index], cancellation]));
+
+    await refreshWith([]);
+
+    const withdrawal = { reason: 'cancelled', byNotamId: 'A0120/27' };
+    expect(await loadBriefing()).toMatchObject({
+      items: [],
+      withdrawnItems: [{ notam: { withdrawal }, copies: [{ withdrawal }] }],
+    });
+  });
+
   it('does not report a NOTAMC that leaves the source as a change', async () => {
     const { loadBriefing, refreshWith } = await createLoadedRoute([TAXIWAY_RECORD, CANCELLATION_RECORD]);
 

@@ -2,18 +2,13 @@ import { DEFAULT_FILTER } from '@/domain/filter/filter';
 import type { FlightDetails } from '@/domain/flight/flight';
 import type { Route, RouteDraft } from '@/domain/route/route';
 import { getRoutes } from '@/storage/routeRepository';
-import { buildFlightPath, buildRouteDraft, NOW } from '@tests/support/factories';
+import { buildFlight, buildFlightPath, buildRouteDraft } from '@tests/support/factories';
 import { createTestContext, type TestContext } from '@tests/support/testPorts';
 
 import { deleteRoute, reorderRoutes, reverseRoute, saveFilter, saveFlightDetails } from './routeActions';
 import { saveRoute } from './saveRoute';
 
-const VFR_FLIGHT: FlightDetails = {
-  departureAt: NOW,
-  durationMinutes: 60,
-  maxAltitudeFt: 5000,
-  flightRules: 'VFR',
-};
+const VFR_FLIGHT = buildFlight({ flightRules: 'VFR' });
 
 let context: TestContext;
 

@@ -92,6 +92,14 @@ describe('radius', () => {
     expect(airportIcaos).toEqual(allAirports.slice(0, 50).map(({ icao }) => icao));
   });
 
+  it('lists a small centre before a large neighbour', async () => {
+    const route = await createRoute({ type: 'airportRadius', centerIcao: 'EGTF', radiusNm: 15 });
+
+    const codes = getRouteLocations(route).map(({ code }) => code);
+    expect(codes[0]).toBe('EGTF');
+    expect(codes).toContain('EGLL');
+  });
+
   it('offers the large airports that the cap leaves out', async () => {
     const { cap } = await deriveCoverage(context, buildRouteDraft({ geometry: AROUND_FRANKFURT }));
 
