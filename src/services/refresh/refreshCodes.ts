@@ -3,15 +3,19 @@ import { compact, noop, partition, uniq } from 'es-toolkit';
 import type { LocationFailure } from '@/domain/location/failureMessages';
 import { type FetchFailure, NEVER_FETCHED } from '@/domain/location/location';
 import { getLocationStatus } from '@/domain/location/locationStatus';
+import { MS_PER_MINUTE } from '@/domain/time/time';
 import { syncAlerts } from '@/services/alerts/syncAlerts';
 import type { ServiceContext } from '@/services/serviceContext';
-import { getFetchStates, saveBaselines } from '@/storage/locationRepository';
+import { getCodesAttemptedBefore, getFetchStates, saveBaselines } from '@/storage/locationRepository';
 
 import { fetchLocation } from './fetchLocation';
 import { saveFailure } from './saveFailure';
 
+/** Launching and then opening a route must not confirm a brief outage of the source and cancel every NOTAM. */
+const AUTOMATIC_CONFIRMATION_DELAY_MS = 5 * MS_PER_MINUTE;
+
 export interface RefreshOptions {
-  /** Skips the locations whose status is `current`. */
+  /** Skips the locations whose status is `current`, and those that have just returned an empty response. */
   isStaleOnly?: boolean;
 }
 
@@ -31,7 +35,12 @@ async function skipCurrentCodes({ database, clock }: ServiceContext, codes: stri
     // After a failed write the next fetch sets the baseline, so the refresh continues.
     await database.write([], (orm) => saveBaselines(orm, currentCodes, clock.getNow())).catch(noop);
   }
-  return outdatedCodes;
+  const confirmableCodes = await database.read((orm) =>
+    getCodesAttemptedBefore(orm, clock.getNow() - AUTOMATIC_CONFIRMATION_DELAY_MS),
+  );
+  return outdatedCodes.filter(
+    (code) => statesByCode.get(code)?.failure !== 'unconfirmedEmpty' || confirmableCodes.includes(code),
+  );
 }
 
 /** The failure that every request would meet, so that all locations can be marked in one write. */

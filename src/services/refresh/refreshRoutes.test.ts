@@ -1,6 +1,6 @@
 import { delay } from 'es-toolkit';
 
-import { MS_PER_HOUR } from '@/domain/time/time';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@/domain/time/time';
 import type { SourceFailure } from '@/ports/notamSource';
 import { loadRouteBriefing } from '@/services/briefing/loadRouteBriefing';
 import { saveRoute } from '@/services/routes/saveRoute';
@@ -188,6 +188,19 @@ describe('an empty response', () => {
 
     expect(await refreshWith([])).toEqual([]);
     expect(getSortedIds((await loadBriefing()).withdrawnItems)).toEqual(['A0102/27']);
+  });
+
+  it.each([
+    [5, ['A0102/27']],
+    [6, []],
+  ])('after an automatic refresh %d minutes later leaves %j', async (minuteCount, expectedIds) => {
+    const { context, loadBriefing, refreshWith } = await createLoadedRoute([RUNWAY_RECORD]);
+    await refreshWith([]);
+    context.clock.advanceBy(minuteCount * MS_PER_MINUTE);
+
+    await refreshRoutes(context, { isStaleOnly: true });
+
+    expect(getSortedIds((await loadBriefing()).items)).toEqual(expectedIds);
   });
 
   it('needs a new confirmation after a response with NOTAMs', async () => {
