@@ -4,12 +4,11 @@ import { MS_PER_HOUR } from '@/domain/time/time';
 import { addAlert, chooseAlertTarget } from '@tests/browser/alertActions';
 import { captureScreen, clickButton, openApp, test } from '@tests/browser/fixtures';
 import { buildHourlyRecords } from '@tests/support/alertFixtures';
-import { NOW } from '@tests/support/factories';
 
-const PARAMETERS = { now: new Date(NOW).toISOString(), panel: 'hidden' };
+import { PREVIEW_PARAMETERS } from '../notamActions';
 
 async function openAlerts(page: Page, parameters: Record<string, string> = {}): Promise<void> {
-  await openApp(page, { ...PARAMETERS, ...parameters });
+  await openApp(page, { ...PREVIEW_PARAMETERS, ...parameters });
   await clickButton(page, 'Alerts');
 }
 
@@ -84,7 +83,7 @@ test('location without NOTAMs', async ({ page }) => {
 });
 
 test('loading and read error', async ({ page }) => {
-  await openApp(page, PARAMETERS);
+  await openApp(page, PREVIEW_PARAMETERS);
   await expect(page.getByText('No routes yet')).toBeVisible();
   await page.evaluate(() => clearwayDev.setDatabaseFault('hanging'));
   await clickButton(page, 'Alerts');

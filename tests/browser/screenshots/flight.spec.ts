@@ -8,11 +8,7 @@ import {
   startWithSampleRoute,
 } from '@tests/browser/notamActions';
 
-async function enterFlight(page: Page, flightRules: string): Promise<void> {
-  await page.getByLabel('Duration').fill('1:35');
-  await page.getByLabel('Highest level').fill('FL350');
-  await clickOption(page, 'radio', flightRules);
-}
+import { enterFlight } from '../flightActions';
 
 async function openShareSheet(page: Page): Promise<void> {
   await clickButton(page, 'Route menu');

@@ -9,6 +9,8 @@ import {
 } from '@tests/browser/notamActions';
 import { chooseLocation, fillField, openRouteForm } from '@tests/browser/routeActions';
 
+import { enterFlight } from '../flightActions';
+
 const ERROR_TOAST_DURATION_MS = 8000;
 
 test('route map', async ({ page }) => {
@@ -39,9 +41,7 @@ test('map of a flight', async ({ page }) => {
   await openRouteMap(page, SAMPLE_ROUTE_NAME);
   await clickOption(page, 'radio', 'List');
   await clickButton(page, /^Flight details/);
-  await page.getByLabel('Duration').fill('1:35');
-  await page.getByLabel('Highest level').fill('FL350');
-  await clickOption(page, 'radio', 'IFR');
+  await enterFlight(page, 'IFR');
   await clickButton(page, 'Save flight');
   await clickOption(page, 'radio', 'Map');
   await getMarker(page, /^EGLL, /).waitFor();

@@ -9,11 +9,12 @@ import {
   openRouteForm,
 } from '@tests/browser/routeActions';
 
-const PARAMETERS = { now: '2027-03-01T09:00:00Z', panel: 'hidden' };
+import { PREVIEW_PARAMETERS } from '../notamActions';
+
 const LONGEST_NAME = 'Wednesday Mediterranean summer programme';
 
 test('routes', async ({ page }) => {
-  await openApp(page, PARAMETERS);
+  await openApp(page, PREVIEW_PARAMETERS);
   await page.getByText('No routes yet').waitFor();
   await captureScreen(page, 'routes-empty', { isFullScreen: true });
 
@@ -45,7 +46,7 @@ test('routes', async ({ page }) => {
 });
 
 test('routes while offline', async ({ page }) => {
-  await openApp(page, PARAMETERS);
+  await openApp(page, PREVIEW_PARAMETERS);
   await page.evaluate(async () => {
     await clearwayDev.addSampleRoutes(['London – Zurich']);
     clearwayDev.network.setAirplaneMode(true);
@@ -67,7 +68,7 @@ test('routes while offline', async ({ page }) => {
 });
 
 test('routes while the database does not respond', async ({ page }) => {
-  await openApp(page, { ...PARAMETERS, database: 'hanging' });
+  await openApp(page, { ...PREVIEW_PARAMETERS, database: 'hanging' });
   await page.getByRole('progressbar', { name: 'Loading your routes' }).waitFor();
   await captureScreen(page, 'routes-loading');
 
@@ -77,7 +78,7 @@ test('routes while the database does not respond', async ({ page }) => {
 });
 
 test('quick look-up', async ({ page }) => {
-  await openApp(page, PARAMETERS);
+  await openApp(page, PREVIEW_PARAMETERS);
   await page.evaluate(() => clearwayDev.addSampleRoutes(['London – Zurich']));
   await clickButton(page, 'Look up an airport or FIR');
   await page.getByText('From your routes').waitFor();

@@ -1,9 +1,9 @@
 import { captureScreen, clickButton, openApp, test } from '@tests/browser/fixtures';
 
-const PARAMETERS = { now: '2027-03-01T09:00:00Z', panel: 'hidden' };
+import { PREVIEW_PARAMETERS } from '../notamActions';
 
 test('settings', async ({ page }) => {
-  await openApp(page, { ...PARAMETERS, permission: 'denied' });
+  await openApp(page, { ...PREVIEW_PARAMETERS, permission: 'denied' });
   await page.evaluate(() => clearwayDev.addSampleRoutes(['London – Zurich']));
   await page.evaluate(() => clearwayDev.runBackgroundTask());
   await clickButton(page, 'Settings');
@@ -23,7 +23,7 @@ test('settings', async ({ page }) => {
 });
 
 test('paywall', async ({ page }) => {
-  await openApp(page, { ...PARAMETERS, subscription: 'none' });
+  await openApp(page, { ...PREVIEW_PARAMETERS, subscription: 'none' });
   await page.getByRole('button', { name: 'Buy 12 months' }).waitFor();
   await captureScreen(page, 'paywall', { isFullScreen: true });
 
@@ -48,12 +48,12 @@ for (const [store, state] of [
   ['unreachable', 'unreachable'],
 ]) {
   test(`paywall with an ${store} store`, async ({ page }) => {
-    await openApp(page, { ...PARAMETERS, subscription: 'none', store });
+    await openApp(page, { ...PREVIEW_PARAMETERS, subscription: 'none', store });
     await captureScreen(page, `paywall-${state}`);
   });
 }
 
 test('recovery', async ({ page }) => {
-  await openApp(page, { ...PARAMETERS, database: 'broken' });
+  await openApp(page, { ...PREVIEW_PARAMETERS, database: 'broken' });
   await captureScreen(page, 'recovery');
 });
