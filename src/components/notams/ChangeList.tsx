@@ -41,10 +41,10 @@ export function ChangeList({ changes, header, now }: ChangeListProps): ReactNode
     changes[kind].map((change, index) => ({ kind, change, index })),
   );
 
+  // No keyExtractor, for the reason given in NotamList.
   return (
     <FlashList
       data={rows}
-      keyExtractor={({ kind, index }) => `${kind}:${index}`}
       contentContainerStyle={padding}
       ListHeaderComponent={header}
       ListFooterComponent={SourceNote}

@@ -57,12 +57,13 @@ export function NotamList({ selection, onRefresh, children, ...source }: NotamLi
     );
   }
 
+  // No keyExtractor: with one, FlashList 2 can keep a cell past the end of `data` that has shrunk, which throws.
+  // Index keys are safe because rows hold no state.
   return (
     <FlashList
       ref={listRef}
       data={rows}
       renderItem={renderRow}
-      keyExtractor={(row) => row.key}
       getItemType={(row) => (isCompact ? `compact:${row.type}` : row.type)}
       stickyHeaderIndices={headerIndices}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}

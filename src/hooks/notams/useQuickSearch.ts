@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { BriefingItem } from '@/domain/briefing/briefing';
 import { searchItems } from '@/domain/filter/textSearch';
@@ -6,13 +6,15 @@ import { searchItems } from '@/domain/filter/textSearch';
 interface QuickSearch {
   query: string;
   setQuery(query: string): void;
-  /** Follows `query` in a deferred render, so that a long list does not delay typing. */
   visibleItems: BriefingItem[];
 }
 
+/**
+ * `query` must not be deferred. FlashList updates its cells during render, so after an interrupted render it
+ * reads rows that the committed data lacks, and throws.
+ */
 export function useQuickSearch(items: BriefingItem[]): QuickSearch {
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const visibleItems = useMemo(() => searchItems(items, deferredQuery), [items, deferredQuery]);
+  const visibleItems = useMemo(() => searchItems(items, query), [items, query]);
   return { query, setQuery, visibleItems };
 }
