@@ -3,7 +3,9 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import type { DatabaseConnection, SqlValue } from '@/ports/databaseConnection';
 
 export async function openSqliteConnection(databaseName: string): Promise<DatabaseConnection> {
-  const database = await openDatabaseAsync(databaseName);
+  // By default a retry shares the failed attempt's native connection, and Android closes that connection when
+  // the failed attempt's object is garbage-collected.
+  const database = await openDatabaseAsync(databaseName, { useNewConnection: true });
   return {
     executeScript: (sql) => database.execAsync(sql),
     async executeStatement(sql, parameters) {

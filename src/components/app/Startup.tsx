@@ -1,12 +1,13 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { Quicksand_500Medium } from '@expo-google-fonts/quicksand/500Medium';
 import { Quicksand_600SemiBold } from '@expo-google-fonts/quicksand/600SemiBold';
 import { Quicksand_700Bold } from '@expo-google-fonts/quicksand/700Bold';
 import { SpaceMono_400Regular } from '@expo-google-fonts/space-mono/400Regular';
 import { SpaceMono_700Bold } from '@expo-google-fonts/space-mono/700Bold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 
 import { FONTS } from '@/constants/tokens';
@@ -50,8 +51,15 @@ export function Startup({ getServiceContext, children }: StartupProps): ReactNod
     [context, queryClient],
   );
 
-  if (error)
-    return <RecoveryView title="Couldn't open your data" error={error} onRetry={() => void refetch()} />;
+  if (error) {
+    return (
+      <>
+        {/* Without the stored settings the theme is dark, whatever the system's appearance. */}
+        <StatusBar style="light" />
+        <RecoveryView title="Couldn't open your data" error={error} onRetry={() => void refetch()} />
+      </>
+    );
+  }
   if (!isSettled || !context) return null;
   return <ServicesContext value={context}>{children}</ServicesContext>;
 }
