@@ -2,9 +2,12 @@ import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from
 
 import type { NetworkStatus } from '@/ports/device';
 
-/** An unknown state counts as online, so that a request is attempted. */
+/**
+ * An unknown state counts as online, so that a request is attempted. `isInternetReachable` is not required:
+ * Android reports false on any network that blocks Google's connectivity check.
+ */
 function isStateOnline({ isConnected, isInternetReachable }: NetworkState): boolean {
-  return isConnected !== false && isInternetReachable !== false;
+  return isConnected !== false || isInternetReachable === true;
 }
 
 export const networkStatus: NetworkStatus = {
