@@ -1,6 +1,5 @@
 const { notifyManager, timeoutManager } = require('@tanstack/react-query');
 const { act, configure } = require('@testing-library/react-native');
-const Toast = require('react-native-toast-message').default;
 
 require('react-native-reanimated').setUpTests();
 
@@ -56,8 +55,14 @@ jest.mock('react-native/Libraries/Animated/Animated', () => {
   return { __esModule: true, default: Object.assign(animated, { spring }) };
 });
 require('react-native').VirtualizedList.prototype._scheduleCellsToRenderUpdate = () => {};
-const { show: showToast } = Toast;
-Toast.show = (options) => act(() => showToast(options));
+jest.mock('@/hooks/showToast', () => {
+  const toasts = jest.requireActual('@/hooks/showToast');
+  const testingLibrary = require('@testing-library/react-native');
+  return {
+    ...toasts,
+    showToast: (message, type) => testingLibrary.act(() => toasts.showToast(message, type)),
+  };
+});
 
 // The testing library recognizes a switch by the iOS host component's name only.
 jest.mock('react-native/Libraries/Components/Switch/Switch', () => ({

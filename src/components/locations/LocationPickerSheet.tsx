@@ -5,6 +5,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { ScrollContent } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { SearchField } from '@/components/ui/TextField';
+import { useSheetAutoFocus } from '@/components/ui/useSheetAutoFocus';
 import { MAX_QUERY_LENGTH } from '@/domain/airport/searchEntries';
 import type { LocationKind, NamedLocation } from '@/domain/location/location';
 import { useLocationSearch } from '@/hooks/airports/useLocationSearch';
@@ -20,6 +21,7 @@ interface LocationSearchProps {
 function LocationSearch({ kinds, onSelect }: LocationSearchProps): ReactNode {
   const [query, setQuery] = useState('');
   const searchQuery = useLocationSearch({ query, kinds });
+  const autoFocusProps = useSheetAutoFocus();
 
   function selectOnlyResult(): void {
     const { data } = searchQuery;
@@ -31,7 +33,7 @@ function LocationSearch({ kinds, onSelect }: LocationSearchProps): ReactNode {
     <>
       <View className="px-5 pb-2.5">
         <SearchField
-          autoFocus
+          {...autoFocusProps}
           placeholder={kinds.includes('airport') ? 'Search by code, name or city' : 'Search by code or name'}
           maxLength={MAX_QUERY_LENGTH}
           value={query}

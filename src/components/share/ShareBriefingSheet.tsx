@@ -8,10 +8,12 @@ import { Row, RowGroup, SwitchRow } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { GradientTile } from '@/components/ui/Tile';
+import { useDismissalAction } from '@/components/ui/useDismissalAction';
 import type { RouteBriefing } from '@/domain/briefing/briefing';
 import { type BriefingScope, buildBriefingDocument } from '@/domain/share/briefingDocument';
 import { formatBriefingText, MAX_SHARED_TEXT_LENGTH } from '@/domain/share/briefingText';
-import { useShareBriefing } from '@/hooks/flight/useShareBriefing';
+import { type BriefingFormat, useShareBriefing } from '@/hooks/flight/useShareBriefing';
+import { showToast } from '@/hooks/showToast';
 import { useNow } from '@/hooks/useNow';
 
 interface OpenSheetProps {
@@ -36,8 +38,20 @@ function OpenSheet({ briefing, selectedKeys, onClose }: OpenSheetProps): ReactNo
     () => formatBriefingText(document).length > MAX_SHARED_TEXT_LENGTH,
     [document],
   );
-  const { mutate: shareBriefing, isPending, isError, variables: format } = useShareBriefing(document);
+  const { mutate: shareBriefing, isError } = useShareBriefing(document);
+  const [isSharing, setIsSharing] = useState(false);
+  const { runAfterDismissal, handleDismiss } = useDismissalAction();
   const omissionSummary = document.omissionGroups.map(({ description }) => description).join('\n');
+
+  // The sheet hides first: on iOS, closing a Modal under the system's share sheet dismisses only the latter,
+  // and the Modal then blocks the app.
+  function startSharing(format: BriefingFormat): void {
+    setIsSharing(true);
+    if (format === 'pdf') showToast('Preparing the PDF…', 'info');
+    runAfterDismissal(() =>
+      shareBriefing(format, { onSuccess: onClose, onError: () => setIsSharing(false) }),
+    );
+  }
 
   const footer = (
     <View className="flex-row gap-3">
@@ -45,27 +59,20 @@ function OpenSheet({ briefing, selectedKeys, onClose }: OpenSheetProps): ReactNo
         label="As text"
         variant="secondary"
         className="flex-1"
-        isBusy={isPending && format === 'text'}
-        isDisabled={isTextTooLong || isPending}
-        onPress={() => shareBriefing('text', { onSuccess: onClose })}
+        isDisabled={isTextTooLong}
+        onPress={() => startSharing('text')}
       />
-      <Button
-        label="As PDF"
-        icon="share-outline"
-        className="flex-1"
-        isBusy={isPending && format === 'pdf'}
-        isDisabled={isPending}
-        onPress={() => shareBriefing('pdf', { onSuccess: onClose })}
-      />
+      <Button label="As PDF" icon="share-outline" className="flex-1" onPress={() => startSharing('pdf')} />
     </View>
   );
 
   return (
     <Sheet
-      isVisible
+      isVisible={!isSharing}
       title={selectedKeys ? 'Share selection' : 'Share briefing'}
       subtitle={briefing.route.name}
       onClose={onClose}
+      onDismiss={handleDismiss}
       footer={footer}
     >
       <Card className="flex-row items-center gap-3.5 p-4">

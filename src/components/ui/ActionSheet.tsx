@@ -1,9 +1,9 @@
-import { type ReactNode, useRef } from 'react';
-import { Platform } from 'react-native';
+import type { ReactNode } from 'react';
 
 import type { IconName } from './Icon';
 import { Row, RowGroup } from './Row';
 import { Sheet, type SheetProps } from './Sheet';
+import { useDismissalAction } from './useDismissalAction';
 
 export interface SheetAction {
   title: string;
@@ -19,22 +19,15 @@ interface ActionSheetProps extends Pick<SheetProps, 'isVisible' | 'title' | 'sub
 
 /** A menu that closes, then runs the chosen action. */
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactNode {
-  const pendingActionRef = useRef<SheetAction | null>(null);
-
-  function runPendingAction(): void {
-    pendingActionRef.current?.onPress();
-    pendingActionRef.current = null;
-  }
+  const { runAfterDismissal, handleDismiss } = useDismissalAction();
 
   function selectAction(action: SheetAction): void {
-    pendingActionRef.current = action;
     sheetProps.onClose();
-    // iOS cannot present a share sheet or another modal until this one is dismissed.
-    if (Platform.OS !== 'ios') runPendingAction();
+    runAfterDismissal(action.onPress);
   }
 
   return (
-    <Sheet {...sheetProps} onDismiss={runPendingAction}>
+    <Sheet {...sheetProps} onDismiss={handleDismiss}>
       <RowGroup>
         {actions.map((action) => (
           <Row

@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, Platform, Pressable, ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -44,6 +44,11 @@ export function SheetPanel({
       if (translationY > DISMISS_DRAG_DISTANCE) onClose();
     });
   const heightStyle = { flexShrink: 1, flexGrow: isFullHeight ? 1 : 0 };
+
+  useEffect(() => {
+    // Unlike iOS, Android keeps the keyboard of the screen below open, where it would cover the sheet.
+    if (Platform.OS === 'android') Keyboard.dismiss();
+  }, []);
 
   return (
     <KeyboardAvoidingView
@@ -93,7 +98,10 @@ export function SheetPanel({
             {isFullHeight ? (
               <View className="flex-1">{children}</View>
             ) : (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3.5 px-5 py-1">
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName={`gap-3.5 px-5 pt-1 ${footer ? 'pb-4' : 'pb-1'}`}
+              >
                 {children}
               </ScrollView>
             )}

@@ -1,10 +1,10 @@
 import { mapValues } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastConfigParams, type ToastProps } from 'react-native-toast-message';
 
 import { RADII } from '@/constants/tokens';
-import type { ToastType } from '@/hooks/showToast';
+import { repeatLastToast, type ToastType } from '@/hooks/showToast';
 
 import { Glass } from './Glass';
 import { Icon, type IconName } from './Icon';
@@ -37,8 +37,22 @@ const TOAST_CONFIG: ToastConfig = mapValues(
     },
 );
 
-export function ToastHost(): ReactNode {
+/** A toast appears in the host that was mounted last. */
+export function ToastHost(props: Pick<ToastProps, 'onShow' | 'onHide'>): ReactNode {
+  const bottomOffset = useBottomMargin() + BOTTOM_CLEARANCE;
+  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} {...props} />;
+}
+
+/** A Modal covers the app's host. A toast that is visible when this host unmounts moves to the app's. */
+export function ModalToastHost(): ReactNode {
+  const hasToastRef = useRef(false);
+  useEffect(
+    () => () => {
+      if (hasToastRef.current) repeatLastToast();
+    },
+    [],
+  );
   return (
-    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={useBottomMargin() + BOTTOM_CLEARANCE} />
+    <ToastHost onShow={() => (hasToastRef.current = true)} onHide={() => (hasToastRef.current = false)} />
   );
 }

@@ -5,9 +5,9 @@ import type { BriefingDocument } from '@/domain/share/briefingDocument';
 import { renderBriefingHtml } from '@/domain/share/briefingHtml';
 import { formatBriefingText } from '@/domain/share/briefingText';
 
-type BriefingFormat = 'text' | 'pdf';
+export type BriefingFormat = 'text' | 'pdf';
 
-/** The caller shows a failure, because its modal sheet would cover a toast. */
+/** The caller shows a failure, beside the buttons that retry. */
 export function useShareBriefing(document: BriefingDocument): UseMutationResult<void, Error, BriefingFormat> {
   const { shareSheet } = useServices();
   const { title } = document;
