@@ -2,18 +2,18 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 const VARIANT_CLASSES = {
-  title: 'font-heading text-[32px] leading-[38px] tracking-[-1px]',
-  heading: 'font-heading text-[22px] leading-[28px] tracking-[-0.5px]',
-  headline: 'font-heading text-[16px] leading-[21px]',
-  label: 'font-label text-[15px] leading-[20px]',
-  body: 'font-body text-[15px] leading-[22px]',
-  control: 'font-heading text-[14px] leading-[18px]',
-  section: 'font-heading text-[13px] uppercase leading-[18px] tracking-[1px]',
-  caption: 'font-label text-[13px] leading-[18px]',
-  footnote: 'font-label text-[12px] leading-[16px]',
-  badge: 'font-heading text-[12px] leading-[16px]',
-  code: 'font-code text-[13px] leading-[19px]',
-  codeBold: 'font-code-bold text-[13px] leading-[19px]',
+  title: { font: 'font-heading text-[32px] tracking-[-1px]', lineHeight: 'leading-[38px]' },
+  heading: { font: 'font-heading text-[22px] tracking-[-0.5px]', lineHeight: 'leading-[28px]' },
+  headline: { font: 'font-heading text-[16px]', lineHeight: 'leading-[21px]' },
+  label: { font: 'font-label text-[15px]', lineHeight: 'leading-[20px]' },
+  body: { font: 'font-body text-[15px]', lineHeight: 'leading-[22px]' },
+  control: { font: 'font-heading text-[14px]', lineHeight: 'leading-[18px]' },
+  section: { font: 'font-heading text-[13px] uppercase tracking-[1px]', lineHeight: 'leading-[18px]' },
+  caption: { font: 'font-label text-[13px]', lineHeight: 'leading-[18px]' },
+  footnote: { font: 'font-label text-[12px]', lineHeight: 'leading-[16px]' },
+  badge: { font: 'font-heading text-[12px]', lineHeight: 'leading-[16px]' },
+  code: { font: 'font-code text-[13px]', lineHeight: 'leading-[19px]' },
+  codeBold: { font: 'font-code-bold text-[13px]', lineHeight: 'leading-[19px]' },
 };
 
 const TONE_CLASSES = {
@@ -40,10 +40,15 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', tone = 'primary', className = '', ...props }: TextProps): ReactNode {
   const isTitle = variant === 'title' || variant === 'heading';
+  const { font, lineHeight } = VARIANT_CLASSES[variant];
+  // A fixed line height does not shrink with the font, and iOS can then shrink the font to 4 points.
+  const lineHeightClass = props.adjustsFontSizeToFit ? '' : lineHeight;
   return (
     <NativeText
       maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
-      className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
+      // React Native translates `aria-live` on a View only.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
+      className={`${font} ${lineHeightClass} ${TONE_CLASSES[tone]} ${className}`}
       {...props}
     />
   );

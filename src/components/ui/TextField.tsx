@@ -1,5 +1,5 @@
-import { type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactNode, type Ref, useEffect, useState } from 'react';
+import { AccessibilityInfo, Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useTheme } from '@/contexts/theme';
 
@@ -27,6 +27,12 @@ export function Input(props: InputProps): ReactNode {
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (message && Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+  }, [message]);
+
   if (!message) return null;
   return (
     <View className="flex-row items-center gap-1.5 px-1">

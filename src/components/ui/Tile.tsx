@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { GradientName } from '@/constants/tokens';
 
 import { Gradient } from './Gradient';
 import { Icon, type IconName } from './Icon';
+
+/** Above this scale, a row on a phone needs the width of its tile to fit one word of its title. */
+const MAX_FONT_SCALE_WITH_TILE = 1.5;
 
 interface GradientTileProps {
   icon: IconName;
@@ -28,6 +31,7 @@ export function GradientTile({ icon, gradient = 'violet', size = 48, hasDot }: G
 
 /** The tinted 36 px tile of settings and form rows. */
 export function IconTile({ icon, isDestructive }: { icon: IconName; isDestructive?: boolean }): ReactNode {
+  if (useWindowDimensions().fontScale > MAX_FONT_SCALE_WITH_TILE) return null;
   const backgroundClass = isDestructive ? 'bg-critical-soft' : 'bg-accent-soft';
   return (
     <View className={`size-9 items-center justify-center rounded-xl ${backgroundClass}`}>
