@@ -7,6 +7,7 @@ import { Entrance } from '@/components/ui/Motion';
 import { Text } from '@/components/ui/Text';
 import { formatInteger } from '@/domain/text/formatCount';
 import type { Timestamp } from '@/domain/time/time';
+import { useBackHandler } from '@/hooks/map/useBackHandler';
 import type { MapSelection } from '@/hooks/map/useMapSelection';
 
 import { MapEntryCard } from './MapEntryCard';
@@ -21,6 +22,7 @@ interface SelectionCardProps {
 export function SelectionCard({ selection, now, onOpenList }: SelectionCardProps): ReactNode {
   const { entries, index, selectIndex, selectEntries } = selection;
   const entry = entries[index];
+  useBackHandler(() => selectEntries([]), { isEnabled: entry !== undefined });
   if (!entry) return null;
 
   return (

@@ -1,14 +1,24 @@
 import type { PropsWithChildren, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  type ScrollViewProps,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LAYOUT } from '@/constants/tokens';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 
 import { GlowBackground } from './GlowBackground';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 const MIN_BOTTOM_MARGIN = 16;
 const FLOATING_BAR_CLEARANCE = 76;
+/** On a phone in landscape, a header, a footer and the keyboard leave no room for the focused field. */
+const MIN_WINDOW_HEIGHT_FOR_KEYBOARD_FOOTER = 500;
 
 /** The distance that keeps content clear of the home indicator or the navigation bar. */
 export function useBottomMargin(): number {
@@ -40,8 +50,13 @@ export function ScreenFrame({ children }: PropsWithChildren): ReactNode {
 
 /** Stays below the scrolling content and above the keyboard. */
 export function Footer({ children }: PropsWithChildren): ReactNode {
+  const paddingBottom = useBottomMargin();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const { height } = useWindowDimensions();
+  if (isKeyboardVisible && height < MIN_WINDOW_HEIGHT_FOR_KEYBOARD_FOOTER) return null;
+
   return (
-    <View className="gap-2 px-5 pt-3" style={{ paddingBottom: useBottomMargin() }}>
+    <View className="gap-2 px-5 pt-3" style={{ paddingBottom }}>
       {children}
     </View>
   );
