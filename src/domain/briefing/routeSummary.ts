@@ -1,5 +1,7 @@
 import { groupBy } from 'es-toolkit';
 
+import { getApplicableFlight } from '@/domain/flight/flight';
+import { findTimeExclusion } from '@/domain/flight/timeExclusion';
 import type { FetchState, LocationId } from '@/domain/location/location';
 import type { Notam } from '@/domain/notam/notam';
 import { getNotamStatus, isCurrentStatus } from '@/domain/notam/status';
@@ -11,7 +13,7 @@ export interface RouteSummary {
   locations: (LocationId & FetchState)[];
   notamCount: number;
   newCount: number;
-  /** Aerodrome and runway closures that are, or can be, in effect. */
+  /** Aerodrome and runway closures that are, or can be, in effect now or around the route's flight. */
   closureCount: number;
 }
 
@@ -22,11 +24,16 @@ export interface StoredSummaries {
 }
 
 export function addClosureCounts({ summaries, closures }: StoredSummaries, now: Timestamp): RouteSummary[] {
-  const currentClosures = closures.filter((notam) => isCurrentStatus(getNotamStatus(notam, now)));
-  const closuresByCode = groupBy(currentClosures, ({ location }) => location);
+  const currentClosures = new Set(closures.filter((notam) => isCurrentStatus(getNotamStatus(notam, now))));
+  const closuresByCode = groupBy(closures, ({ location }) => location);
 
   return summaries.map((summary) => {
-    const routeClosures = summary.locations.flatMap(({ code }) => closuresByCode[code] ?? []);
+    const flight = getApplicableFlight(summary.route, now);
+    const routeClosures = summary.locations
+      .flatMap(({ code }) => closuresByCode[code] ?? [])
+      .filter(
+        (notam) => currentClosures.has(notam) || (flight !== null && !findTimeExclusion(notam, flight)),
+      );
     return { ...summary, closureCount: new Set(routeClosures.map(({ duplicateKey }) => duplicateKey)).size };
   });
 }

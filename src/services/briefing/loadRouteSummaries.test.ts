@@ -1,5 +1,6 @@
 import { MS_PER_HOUR } from '@/domain/time/time';
-import { buildNotamRecord } from '@tests/support/factories';
+import { saveFlightDetails } from '@/services/routes/routeActions';
+import { addHoursToNow, buildFlight, buildNotamRecord } from '@tests/support/factories';
 import {
   buildSuccessorRecord,
   CRANE_RECORD,
@@ -57,6 +58,19 @@ it.each([
   const { context } = await createLoadedRoute([record]);
 
   context.clock.advanceBy(elapsedHours * MS_PER_HOUR);
+
+  expect(await loadRouteSummaries(context)).toMatchObject([{ closureCount }]);
+});
+
+it.each([
+  ['during the flight', 12, 1],
+  ['long after the flight', 1, 0],
+])('counts a future closure by the flight time: %s', async (_description, departureHours, closureCount) => {
+  const record = buildNotamRecord({ text: 'RWY 09L/27R CLSD', startHours: 12 });
+  const { context, route } = await createLoadedRoute([record]);
+  const flight = buildFlight({ departureAt: addHoursToNow(departureHours) });
+
+  await saveFlightDetails(context, { routeId: route.id, flight });
 
   expect(await loadRouteSummaries(context)).toMatchObject([{ closureCount }]);
 });
