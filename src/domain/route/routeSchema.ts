@@ -27,6 +27,7 @@ function areDistinct(codes: string[]): boolean {
 export const routeNameSchema = z
   .string()
   .trim()
+  .overwrite((name) => name.replace(/\s+/g, ' '))
   .min(1, 'Enter a route name')
   .max(MAX_NAME_LENGTH, `Name must be at most ${MAX_NAME_LENGTH} characters`);
 
