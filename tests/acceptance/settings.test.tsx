@@ -75,6 +75,17 @@ describe('Clear cached NOTAMs', () => {
     expect(await screen.findByRole('button', { name: /^Home, .*not loaded/i })).toBeOnTheScreen();
   });
 
+  it('shows that it is working until the space is freed', async () => {
+    const { context } = await createLoadedRoute([TAXIWAY_RECORD]);
+    const vacuum = jest.spyOn(context.database, 'vacuum').mockReturnValue(new Promise(() => {}));
+    await openSettings(context);
+
+    await pressControl(/^Clear cached NOTAMs, 1 NOTAM/);
+    await waitFor(() => expect(vacuum).toHaveBeenCalled());
+
+    expect(await screen.findByRole('button', { name: 'Clear cached NOTAMs, Clearing…' })).toBeDisabled();
+  });
+
   it('clears nothing when the confirmation is declined', async () => {
     const { context } = await createLoadedRoute([TAXIWAY_RECORD]);
     const requestConfirmation = jest.spyOn(context.dialogs, 'requestConfirmation').mockResolvedValue(false);

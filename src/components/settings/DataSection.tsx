@@ -61,7 +61,7 @@ function UpdateRow(): ReactNode {
 export function DataSection(): ReactNode {
   const meta = useAirportDatabaseMeta();
   const usage = useStorageUsage();
-  const clearCachedNotams = useClearCachedNotams();
+  const { isClearing, requestClearing } = useClearCachedNotams();
 
   return (
     <Section title="Data">
@@ -71,8 +71,9 @@ export function DataSection(): ReactNode {
         <Row
           icon="trash-outline"
           title="Clear cached NOTAMs"
-          subtitle={describeQuery(usage, describeUsage)}
-          onPress={clearCachedNotams}
+          subtitle={isClearing ? 'Clearing…' : describeQuery(usage, describeUsage)}
+          isDisabled={isClearing}
+          onPress={() => void requestClearing()}
         />
       </RowGroup>
     </Section>
