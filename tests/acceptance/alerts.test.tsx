@@ -46,6 +46,15 @@ async function submitHeathrowAlert(): Promise<void> {
   await submitForm('Save alert');
 }
 
+it('turns background refresh on from the Alerts screen', async () => {
+  const context = await createContextWithRule();
+  await openAlerts(context);
+
+  await pressControl('Turn on');
+
+  await waitFor(() => expect(screen.queryByText(/^Background refresh is off/)).toBeNull());
+});
+
 describe('adding an alert', () => {
   it('check 9: notifies 1 h later for a 2 h lead and a NOTAM that starts in 3 h', async () => {
     const context = await createTestContext({ records: [buildClosureRecord(3)] });

@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { formatUpcomingTime, getFirstOverflowTime, type RuleOverview } from '@/domain/alert/alertOverview';
 import { MAX_PENDING_NOTIFICATION_COUNT } from '@/domain/alert/planAlerts';
 import type { Timestamp } from '@/domain/time/time';
-import { useSetting } from '@/hooks/useSettings';
+import { useSaveSettings, useSetting } from '@/hooks/useSettings';
 
 /** The limits on which alerts can arrive while the app is closed. */
 export function DeliveryNotices({
@@ -15,7 +14,7 @@ export function DeliveryNotices({
   overviews: RuleOverview[];
   now: Timestamp;
 }): ReactNode {
-  const navigation = useNavigation();
+  const saveSettings = useSaveSettings();
   const hasBackgroundRefresh = useSetting('backgroundRefresh');
   const firstOverflowAt = getFirstOverflowTime(overviews, now);
 
@@ -33,7 +32,7 @@ export function DeliveryNotices({
           tone="secondary"
           icon="sync-outline"
           message="Background refresh is off, so new NOTAMs get alerts only once you open Clearway."
-          action={{ label: 'Change', onPress: () => navigation.navigate('Settings') }}
+          action={{ label: 'Turn on', onPress: () => saveSettings({ backgroundRefresh: true }) }}
         />
       )}
     </>
