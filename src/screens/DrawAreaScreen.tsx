@@ -26,7 +26,7 @@ import type { ScreenProps } from '@/navigation/screenParams';
 
 const EMPTY_GEOMETRY: MapAreaGeometry = { type: 'mapArea', pathCoords: [], radiusNm: DEFAULT_RADIUS_NM };
 /** Inside the safe area. They keep a fitted drawing clear of the controls. */
-const FIT_INSETS = { top: 100, right: 48, bottom: 104, left: 48 };
+const FIT_INSETS = { top: 124, right: 48, bottom: 104, left: 48 };
 const MAX_FIT_ZOOM = { home: 5.5, drawing: 10 };
 
 export function DrawAreaScreen({ navigation, route: { params } }: ScreenProps<'DrawArea'>): ReactNode {
@@ -124,6 +124,7 @@ export function DrawAreaScreen({ navigation, route: { params } }: ScreenProps<'D
       {!parentForm && (
         <TextField
           label="Route name"
+          placeholder="e.g. Coastal tour"
           maxLength={MAX_NAME_LENGTH}
           value={name.field.value}
           errorMessage={name.fieldState.error?.message}

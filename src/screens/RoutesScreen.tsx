@@ -37,9 +37,9 @@ export function RoutesScreen({ navigation }: ScreenProps<'Routes'>): ReactNode {
         </>
       }
     >
-      <View className="gap-2 px-5 pb-3">
-        <ScreenShortcuts />
+      <View className="gap-3 px-5 pb-4 pt-1">
         <QuickLookup />
+        <ScreenShortcuts />
       </View>
       <QueryState query={summariesQuery} subject="your routes">
         {(summaries) =>
@@ -50,7 +50,7 @@ export function RoutesScreen({ navigation }: ScreenProps<'Routes'>): ReactNode {
               <EmptyState
                 icon="airplane"
                 title="No routes yet"
-                message="Add a flight, an airport or an area. Its NOTAMs stay on your phone for when you have no signal."
+                message="Add a flight, an airport or an area. Its NOTAMs stay on your device for when you have no signal."
                 action={{ label: 'New route', icon: 'add', onPress: openNewRoute }}
               />
             </ScrollContent>

@@ -20,9 +20,9 @@ export function QuickLookup(): ReactNode {
       <Touchable
         accessibilityLabel={LABEL}
         onPress={() => setIsPickerVisible(true)}
-        className="min-h-11 flex-row items-center gap-2.5 rounded-control border border-stroke bg-surface px-4 py-1"
+        className="min-h-11 flex-row items-center gap-2.5 rounded-full bg-track px-4 py-1"
       >
-        <Icon name="search" size={18} />
+        <Icon name="search" size={18} tone="secondary" />
         <Text variant="label" tone="secondary" className="flex-1">
           {LABEL}
         </Text>

@@ -46,7 +46,7 @@ export function DrawingLayout({ renderMap, footer, children }: DrawingLayoutProp
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-2 px-5 pt-4"
+          contentContainerClassName="gap-2 px-5 pb-3 pt-4"
         >
           {children}
         </ScrollView>

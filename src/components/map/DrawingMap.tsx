@@ -119,7 +119,7 @@ export function DrawingMap({ scene, camera, history, radiusNm, bottomInset }: Dr
         {viewport && viewport.height >= MIN_HEIGHT_FOR_TOOLS && (
           <>
             <Overlay className="flex-1 flex-row items-start justify-between">
-              <ControlGroup>
+              <ControlGroup isHorizontal>
                 <IconButton
                   icon="search"
                   variant="plain"
@@ -127,17 +127,30 @@ export function DrawingMap({ scene, camera, history, radiusNm, bottomInset }: Dr
                   onPress={() => setIsSearching(true)}
                 />
                 <LocateButton camera={camera} device={device} />
+              </ControlGroup>
+              <ZoomButtons camera={camera} isHorizontal />
+            </Overlay>
+            <Overlay className="flex-row items-center justify-between gap-1">
+              <Overlay className="size-11">
                 {mode === 'move' && (
                   <IconButton
                     icon="pin-outline"
-                    variant="plain"
+                    variant="floating"
                     accessibilityLabel="Add a point at the centre"
                     onPress={() => history.extendPath([viewport.center])}
                   />
                 )}
-              </ControlGroup>
-              <Overlay className="gap-2">
-                <ZoomButtons camera={camera} />
+              </Overlay>
+              <Overlay className="shrink">
+                <SegmentedControl
+                  isFloating
+                  accessibilityLabel="Mode"
+                  segments={MODE_SEGMENTS}
+                  value={mode}
+                  onChange={setMode}
+                />
+              </Overlay>
+              <Overlay className="size-11">
                 {hasPath && (
                   <IconButton
                     icon="trash-outline"
@@ -147,15 +160,6 @@ export function DrawingMap({ scene, camera, history, radiusNm, bottomInset }: Dr
                   />
                 )}
               </Overlay>
-            </Overlay>
-            <Overlay className="items-center">
-              <SegmentedControl
-                isFloating
-                accessibilityLabel="Mode"
-                segments={MODE_SEGMENTS}
-                value={mode}
-                onChange={setMode}
-              />
             </Overlay>
           </>
         )}

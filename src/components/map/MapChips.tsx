@@ -42,7 +42,7 @@ export function MapChips({
         <ChipSurface>
           <Chip
             icon={includesHidden ? 'eye-outline' : 'eye-off-outline'}
-            label={`${formatInteger(hiddenEntries.length)} ${includesHidden ? 'unhidden' : 'hidden'}`}
+            label={includesHidden ? 'Showing all' : `${formatInteger(hiddenEntries.length)} hidden`}
             isSelected={includesHidden}
             onPress={() => onOpenList('hidden')}
           />

@@ -15,13 +15,21 @@ import type { MapCamera } from '@/hooks/map/useMapCamera';
 /** Shows about 100 nm across on a phone. */
 const LOCAL_ZOOM = 7.5;
 
-export function ControlGroup({ children }: PropsWithChildren): ReactNode {
-  return <Glass borderRadius={RADII.control}>{children}</Glass>;
+interface ControlGroupProps {
+  isHorizontal?: boolean;
 }
 
-export function ZoomButtons({ camera }: { camera: MapCamera }): ReactNode {
+export function ControlGroup({ isHorizontal, children }: PropsWithChildren<ControlGroupProps>): ReactNode {
   return (
-    <ControlGroup>
+    <Glass borderRadius={RADII.control} className={isHorizontal ? 'flex-row' : 'flex-col'}>
+      {children}
+    </Glass>
+  );
+}
+
+export function ZoomButtons({ camera, isHorizontal }: ControlGroupProps & { camera: MapCamera }): ReactNode {
+  return (
+    <ControlGroup isHorizontal={isHorizontal}>
       <IconButton
         icon="add"
         variant="plain"

@@ -9,6 +9,7 @@ import { PreviewMap } from './PreviewMap';
 
 /** A single point has no size to fit, so it is shown in its region. */
 const MAX_ZOOM = { point: 6.5, extent: 13 };
+const MAP_HEIGHT = 208;
 
 interface NotamPreviewMapProps {
   notam: Notam;
@@ -30,6 +31,7 @@ export const NotamPreviewMap = memo(function NotamPreviewMap({
       scene={scene}
       extent={extent}
       maxZoom={extent.length > 1 ? MAX_ZOOM.extent : MAX_ZOOM.point}
+      height={MAP_HEIGHT}
       caption={describePlacement(notam, airport)}
     />
   );

@@ -28,6 +28,7 @@ interface PreviewMapProps {
   /** The map fits these positions whenever the array changes. */
   extent: Position[];
   maxZoom: number;
+  height: number;
   caption?: string | null;
 }
 
@@ -37,6 +38,7 @@ export function PreviewMap({
   scene,
   extent,
   maxZoom,
+  height,
   caption,
 }: PreviewMapProps): ReactNode {
   const { MapCanvas } = usePlatformComponents();
@@ -49,7 +51,8 @@ export function PreviewMap({
       accessible
       role="img"
       accessibilityLabel={caption ? `${accessibilityLabel}. ${caption}` : accessibilityLabel}
-      className="h-52 overflow-hidden rounded-card border border-stroke"
+      className="overflow-hidden rounded-card border border-stroke"
+      style={{ height }}
     >
       <View aria-hidden className="flex-1">
         <MapSurface camera={camera} overlays={frame && removeAirportCounts(frame)} isInteractive={false} />

@@ -7,6 +7,8 @@ import type { RouteShape } from '@/domain/route/route';
 import { PreviewMap } from './PreviewMap';
 
 const MAX_ZOOM = 9;
+/** Leaves the first FIR chips of a flight path in view on a phone. */
+const MAP_HEIGHT = 152;
 
 interface RoutePreviewMapProps {
   shape: RouteShape;
@@ -19,6 +21,12 @@ export const RoutePreviewMap = memo(function RoutePreviewMap(props: RoutePreview
   const scene = useMemo(() => buildCoverageScene(shape, airports, firIds), [shape, airports, firIds]);
   const extent = useMemo(() => getRouteExtent(scene), [scene]);
   return (
-    <PreviewMap accessibilityLabel="Map of the route" scene={scene} extent={extent} maxZoom={MAX_ZOOM} />
+    <PreviewMap
+      accessibilityLabel="Map of the route"
+      scene={scene}
+      extent={extent}
+      maxZoom={MAX_ZOOM}
+      height={MAP_HEIGHT}
+    />
   );
 });

@@ -26,6 +26,7 @@ export function getSelectionClasses(isSelected: boolean): string {
 export function Chip(props: ChipProps): ReactNode {
   const { label, onPress, role = 'button', isSelected = false, isCode, icon, trailingIcon, count } = props;
   const tone = isSelected ? 'accent' : 'primary';
+  const spacingClasses = trailingIcon ? 'gap-1 pl-3.5 pr-2.5' : 'gap-1.5 px-3';
 
   return (
     <Touchable
@@ -34,7 +35,7 @@ export function Chip(props: ChipProps): ReactNode {
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
       hitSlop={3}
-      className={`min-h-[38px] max-w-full flex-row items-center gap-1.5 rounded-full px-3.5 py-1 ${getSelectionClasses(isSelected)}`}
+      className={`min-h-[38px] min-w-12 max-w-full flex-row justify-center items-center rounded-full py-1 ${spacingClasses} ${getSelectionClasses(isSelected)}`}
     >
       {icon && <Icon name={icon} size={16} tone={tone} />}
       <Text variant={isCode ? 'codeBold' : 'control'} tone={tone} numberOfLines={1} className="shrink">

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { GradientName } from '@/constants/tokens';
 
@@ -8,6 +8,15 @@ import type { IconName } from './Icon';
 import { Entrance } from './Motion';
 import { Text } from './Text';
 import { GradientTile } from './Tile';
+
+/** In a shorter window the regular illustration pushes the action below the bottom edge. */
+const MIN_REGULAR_HEIGHT = 760;
+
+/** The regular bottom padding keeps the action above a toast. */
+const LAYOUTS = {
+  regular: { outerRing: 'size-44', innerRing: 'size-32', tileSize: 76, paddingBottom: 120 },
+  compact: { outerRing: 'size-28', innerRing: 'size-[88px]', tileSize: 52, paddingBottom: 0 },
+};
 
 export interface EmptyStateProps extends PropsWithChildren {
   icon: IconName;
@@ -19,11 +28,15 @@ export interface EmptyStateProps extends PropsWithChildren {
 
 /** Centres itself in a `ScrollContent`, which lets it scroll on a small screen. */
 export function EmptyState({ icon, gradient, title, message, action, children }: EmptyStateProps): ReactNode {
+  const isShort = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const { outerRing, innerRing, tileSize, paddingBottom } = isShort ? LAYOUTS.compact : LAYOUTS.regular;
   return (
-    <Entrance style={{ flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: 24 }}>
-      <View className="size-48 items-center justify-center rounded-full border border-accent-soft">
-        <View className="size-36 items-center justify-center rounded-full border border-accent-soft bg-surface">
-          <GradientTile icon={icon} gradient={gradient} size={80} />
+    <Entrance style={{ flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingBottom }}>
+      <View className={`items-center justify-center rounded-full border border-accent-soft ${outerRing}`}>
+        <View
+          className={`items-center justify-center rounded-full border border-accent-soft bg-surface ${innerRing}`}
+        >
+          <GradientTile icon={icon} gradient={gradient} size={tileSize} />
         </View>
       </View>
       <Text variant="heading" role="heading" className="mt-6 text-center">

@@ -22,7 +22,7 @@ export function FirSection({ form }: { form: RouteFormState }): ReactNode {
         <Banner
           icon="warning"
           message="Couldn't find the FIRs of this route."
-          action={{ label: 'Try again', onPress: () => void coverageQuery.refetch() }}
+          action={{ label: 'Retry', onPress: () => void coverageQuery.refetch() }}
         />
       )}
       {firs.length === 0 && !hasRemovedFirs && !coverageQuery.isError && (
