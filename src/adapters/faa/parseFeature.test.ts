@@ -52,6 +52,12 @@ it('takes the longest translation of each format', () => {
   });
 });
 
+it('keeps a valid message beside invalid translations', () => {
+  const feature = buildFeature({}, [42, { formattedText: null, simpleText: '!BOS 03/014 BED TWY A CLSD' }]);
+
+  expect(parseFeature(feature).domesticMessage).toBe('!BOS 03/014 BED TWY A CLSD');
+});
+
 it('ignores the marker of a missing translation', () => {
   const feature = buildFeature({}, [{ type: 'ICAO', formattedText: 'NOT AVAILABLE' }]);
 

@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy, once } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { NotamRecord } from '@/domain/notam/notamRecord';
@@ -44,23 +44,30 @@ interface Translation {
 
 interface CoreNotamData {
   notam: Partial<Record<StringFieldName, string>> & { estimated?: unknown };
-  notamTranslation?: Translation[];
+  notamTranslation?: unknown;
 }
 
-function createFeatureSchema(
-  field: FieldSchema,
-): z.ZodType<{ properties: { coreNOTAMData: CoreNotamData } }> {
+interface Feature {
+  properties: { coreNOTAMData: CoreNotamData };
+}
+
+function createFeatureSchema(field: FieldSchema): z.ZodType<Feature, Feature> {
   const stringFields = Object.fromEntries(STRING_FIELD_NAMES.map((name) => [name, field]));
   const coreNOTAMData = z.object({
     notam: z.object({ ...stringFields, estimated: z.unknown().optional() }),
-    notamTranslation: z.array(z.object({ formattedText: field, simpleText: field }).catch({})).catch([]),
+    notamTranslation: z.unknown().optional(),
   });
   return z.object({ properties: z.object({ coreNOTAMData }) });
 }
 
-const featureSchema = createFeatureSchema(z.string().optional());
-/** Drops each invalid field and keeps the others. */
-const recoverySchema = createFeatureSchema(z.string().optional().catch(undefined).optional());
+/** Drops an invalid value, so that the other fields are kept. */
+const lenientField = z.string().optional().catch(undefined).optional();
+const recoverySchema = createFeatureSchema(lenientField);
+const translationSchema = z.object({ formattedText: lenientField, simpleText: lenientField }).catch({});
+
+// These run on every record, so they are compiled, but on first use instead of at launch.
+const getFeatureSchema = once(() => z.compile(createFeatureSchema(z.string().optional())));
+const getTranslationsSchema = once(() => z.compile(z.array(translationSchema).catch([])));
 
 /** A record can have several translations of one type, of which the longest is the complete one. */
 function findMessage(translations: Translation[], fieldName: keyof Translation): string | undefined {
@@ -70,6 +77,7 @@ function findMessage(translations: Translation[], fieldName: keyof Translation):
 }
 
 function flattenRecord({ notam, notamTranslation = [] }: CoreNotamData): NotamRecord {
+  const translations = getTranslationsSchema().parse(notamTranslation);
   return {
     sourceId: notam.id,
     number: notam.number,
@@ -97,8 +105,8 @@ function flattenRecord({ notam, notamTranslation = [] }: CoreNotamData): NotamRe
     radius: notam.radius,
     schedule: notam.schedule,
     text: notam.text,
-    icaoMessage: findMessage(notamTranslation, 'formattedText'),
-    domesticMessage: findMessage(notamTranslation, 'simpleText'),
+    icaoMessage: findMessage(translations, 'formattedText'),
+    domesticMessage: findMessage(translations, 'simpleText'),
   };
 }
 
@@ -110,8 +118,8 @@ function recoverRecord(feature: unknown): NotamRecord {
   return { ...record, text: hasText ? record.text : JSON.stringify(feature), isMalformed: true };
 }
 
-/** Validates and flattens one GeoJSON Feature of an NMS reply. Accepts any JSON value. */
+/** Validates and flattens one GeoJSON Feature of an NMS response. Accepts any JSON value. */
 export function parseFeature(feature: unknown): NotamRecord {
-  const coreData = featureSchema.safeParse(feature).data?.properties.coreNOTAMData;
+  const coreData = getFeatureSchema().validate(feature) ? feature.properties.coreNOTAMData : null;
   return coreData?.notam.number ? flattenRecord(coreData) : recoverRecord(feature);
 }

@@ -79,6 +79,7 @@ export function findRadii(text: string): DistancePhrase[] {
 
 /** Finds phrases such as `5NM EITHER SIDE`. */
 export function findHalfWidths(text: string): DistancePhrase[] {
+  if (!text.includes('SIDE') && !text.includes('OF')) return [];
   const phrases: DistancePhrase[] = [];
   for (let keyword = CORRIDOR_WORDS.exec(text); keyword; keyword = CORRIDOR_WORDS.exec(text)) {
     const phrase = readDistanceBefore(text, keyword);

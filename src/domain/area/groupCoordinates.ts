@@ -7,7 +7,7 @@ import { findRadii } from './findDistances';
  * How a coordinate continues the one before it. `arcCenter` is the centre of an arc and not a vertex.
  * `untraced` follows a line that the text does not define, such as a border or a coast.
  */
-export type Link = 'straight' | 'arcCenter' | 'untraced';
+type Link = 'straight' | 'arcCenter' | 'untraced';
 
 export interface LinkedCoordinate extends TextCoordinate {
   /** Null for the first coordinate of a group. */

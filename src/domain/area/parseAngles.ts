@@ -7,14 +7,14 @@ interface Notation {
   longitude: RegExp;
 }
 
-/** Both halves must have the same notation, which is how `1.540541N 0215858E` is read as point 1. */
+/** Both halves must have the same notation, which is how `1.461530N 0074530E` is read as point 1. */
 const NOTATIONS: Notation[] = [
   // 472730.5N 0083254.1E
   {
     latitude: /(?<!\d)(\d\d)(\d\d)(\d\d)(?:[.,](\d{1,6}))?$/,
     longitude: /^(\d{2,3})(\d\d)(\d\d)(?:[.,](\d+))?$/,
   },
-  // 4727N 00832E, 4727.51N 00832.90E
+  // 4615N 00745E, 4615.51N 00745.90E
   { latitude: /(?<!\d)(\d\d)(\d\d(?:\.\d+)?)$/, longitude: /^(\d{2,3})(\d\d(?:\.\d+)?)$/ },
   // 47.4585N 008.5483E
   { latitude: /(?<!\d)(\d\d?\.\d+)°?$/, longitude: /^(\d{1,3}\.\d+)°?$/ },

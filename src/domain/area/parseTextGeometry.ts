@@ -1,3 +1,5 @@
+import { once } from 'es-toolkit';
+
 import { getDistanceNm, type Position } from '@/domain/geo/sphere';
 
 import type { CircleArea, TextGeometry } from './area';
@@ -43,7 +45,8 @@ export function parseTextGeometry(text: string, qLineCircle: CircleArea | null):
 
   const geometry: TextGeometry = { areas: [], textPositions: [], hasUnknownShape: false };
   const groups = groupCoordinates(coordinates);
-  readShapes(groups, hasAreaWord(upperCaseText)).forEach((shape, index) => {
+  const hasAreaWording = once(() => hasAreaWord(upperCaseText));
+  readShapes(groups, hasAreaWording).forEach((shape, index) => {
     const isBesideDamagedCoordinate = hasAdjacentCoordinateHalf(groups[index] ?? []);
     const isIncomplete = isBesideDamagedCoordinate && shape.areas[0]?.type === 'polygon';
     const isTrusted = !isIncomplete && (!qLineCircle || agreesWithQLine(shape, qLineCircle));

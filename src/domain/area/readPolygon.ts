@@ -28,8 +28,8 @@ const CENTER_LIST_WORDS = /\bCENT(?:ER|RE)|\bAROUND\b|RADIUS\sOF\W*$/;
 const COUNTERCLOCKWISE = /(?:COUNTER|ANTI)[\s-]{0,3}CLOCKWISE|\bCCW\b/;
 const CLOCKWISE = /CLOCKWISE|\bCW\b/;
 
-/** Three coordinates in a row can also be a line or a list of obstacles, so the wording decides. */
-export function describesPolygon(group: LinkedCoordinate[], hasAreaWording: boolean): boolean {
+/** Routes and obstacle lists are also written as consecutive coordinates, so the wording decides. */
+export function describesPolygon(group: LinkedCoordinate[], hasAreaWording: () => boolean): boolean {
   if (group.length < 3) return false;
   if (isClosedRing(group) || group.some(({ link }) => link === 'arcCenter')) return true;
   if (CLOSING_WORDS.test(group.at(-1)?.textAfter.slice(0, CONTEXT_LENGTH) ?? '')) return true;
@@ -38,7 +38,7 @@ export function describesPolygon(group: LinkedCoordinate[], hasAreaWording: bool
   if (AREA_WORD.test(introduction)) return true;
   if (LINE_WORD.test(introduction) || POSITION_LIST_WORD.test(introduction)) return false;
   if (OBSTACLE_WORD.test(group[0]?.textBefore ?? '')) return false;
-  return hasAreaWording || group.slice(1).every(({ textBefore }) => textBefore.trim() === '-');
+  return hasAreaWording() || group.slice(1).every(({ textBefore }) => textBefore.trim() === '-');
 }
 
 /** True when each coordinate of `group` is the centre of a circle. */

@@ -18,7 +18,7 @@ export interface Shape {
 interface GroupContext {
   radiusNm: number | undefined;
   halfWidthNm: number | undefined;
-  hasAreaWording: boolean;
+  hasAreaWording: () => boolean;
 }
 
 /** The most characters between a distance phrase and the coordinates that it applies to. */
@@ -86,8 +86,8 @@ function readShape(
   return { areas: [], positions, isUncertain: isBoundary || halfWidthNm !== undefined };
 }
 
-/** `hasAreaWording` says whether the whole text mentions an area. */
-export function readShapes(groups: LinkedCoordinate[][], hasAreaWording: boolean): Shape[] {
+/** `hasAreaWording` says whether the whole text mentions an area. Few shapes need it. */
+export function readShapes(groups: LinkedCoordinate[][], hasAreaWording: () => boolean): Shape[] {
   const radiiNm = assignDistances(groups, findRadii);
   const halfWidthsNm = assignDistances(groups, findHalfWidths);
   return groups.map((group, index) =>

@@ -19,7 +19,7 @@ import { isUsNotice } from './usNotice';
 import { parseNotamTime, readValidityTimes } from './validityTimes';
 
 /** Increment when the output of `decodeNotam` changes, so that stored records are decoded again. */
-export const DECODER_VERSION = 1;
+export const DECODER_VERSION = 2;
 
 const MISSING_NOTAM_ID = 'No number';
 

@@ -1,3 +1,5 @@
+import { findAllMatches } from './findAllMatches';
+
 /** The parts of a message in US domestic format. */
 export interface DomesticMessage {
   notamId?: string;
@@ -12,17 +14,24 @@ export interface DomesticMessage {
 const HEADER = /^!\w+ (\S+) \w+\s/;
 /** Example: `2703010900-2703051700EST`. */
 const VALIDITY = /\b(\d{10})-\s?(\d{10}(?:EST)?|PERM)\b/g;
+const MAX_VALIDITY_LENGTH = ' 2703010900- 2703051700EST'.length;
 
-/** The validity is the last pair of timestamps. It stays in the body unless it ends the message. */
+/** The validity is the last pair of timestamps, and nearly always ends the message. */
+function findValidity(text: string): RegExpExecArray | undefined {
+  return (
+    findAllMatches(text.slice(-MAX_VALIDITY_LENGTH), VALIDITY)[0] ?? findAllMatches(text, VALIDITY).at(-1)
+  );
+}
+
+/** The validity stays in the body unless it ends the message. */
 export function splitDomesticMessage(text: string): DomesticMessage {
-  const [header = '', notamId] = HEADER.exec(text) ?? [];
-  const validity = text.match(VALIDITY)?.at(-1) ?? '';
-  const [start, end] = validity.split('-');
-  const bodyEndIndex = text.endsWith(validity) ? text.length - validity.length : text.length;
+  const header = HEADER.exec(text);
+  const validity = findValidity(text);
+  const bodyEndIndex = validity && text.endsWith(validity[0]) ? -validity[0].length : undefined;
   return {
-    notamId,
-    body: text.slice(header.length, bodyEndIndex).trim(),
-    start: start || undefined,
-    end: end?.trim(),
+    notamId: header?.[1],
+    body: text.slice(header?.[0].length, bodyEndIndex).trim(),
+    start: validity?.[1],
+    end: validity?.[2],
   };
 }

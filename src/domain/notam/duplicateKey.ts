@@ -17,8 +17,8 @@ const OPTIONAL_US_KEYWORD = /^(?:NAV|SVC|COM) /;
 const DATUM = / .*/;
 
 /** Items F and G of an international copy repeat its body. Any other limit tells two notices apart. */
-function getLimitsOutsideBody({ format, items: { F = '', G = '' } }: Message, body: string): string {
-  return format === 'icao' && !body.includes(G.replace(DATUM, '')) ? `${F}-${G}` : '';
+function getLimitsOutsideBody({ format, items: { F = '', G } }: Message, body: string): string {
+  return format === 'icao' && G && !body.includes(G.replace(DATUM, '')) ? `${F}-${G}` : '';
 }
 
 /**
@@ -29,6 +29,6 @@ export function getDuplicateKey(record: NotamRecord, message: Message, content: 
   const hasUsCopy = isUsNotice(record) && record.classification !== 'MIL';
   const body = hasUsCopy ? content.body.replace(OPTIONAL_US_KEYWORD, '') : content.body;
   const times = `${content.effectiveStart / MS_PER_SECOND}-${(content.effectiveEnd ?? 0) / MS_PER_SECOND}`;
-  const extentHash = hashText(`${times}|${content.schedule ?? ''}|${getLimitsOutsideBody(message, body)}`);
-  return `${hasUsCopy ? record.location : message.notamId}|${extentHash}|${hashText(body)}`;
+  const contentHash = hashText(`${content.schedule ?? ''}|${getLimitsOutsideBody(message, body)}|${body}`);
+  return `${hasUsCopy ? record.location : message.notamId}|${times}|${contentHash}`;
 }

@@ -1,6 +1,6 @@
 import { findAllMatches } from './findAllMatches';
 
-/** The parts of a message in ICAO format. A part that the message lacks is undefined. */
+/** The parts of a message in ICAO format. A missing part is undefined. Line ends are not normalized. */
 export interface IcaoMessage {
   /** The text before the first item. */
   header: string;
@@ -26,7 +26,7 @@ const LEADING_ITEM_NAMES = ['Q', 'A', 'B', 'C', 'D'] as const;
 /** Example: `A0102/27 NOTAMR A0101/27`. */
 const HEADER = /([A-Z]\d{4}\/\d\d)\s+NOTAM([NRC])(?:\s+([A-Z]\d{4}\/\d\d))?/;
 /** Example: `F) SFC G) 400FT AGL`. The length limits keep most lettered lists of item E out. */
-const LIMIT_ITEMS = /\sF\)([^\n]{1,32}?)\sG\)([^\n]{1,32})/g;
+const LIMIT_ITEMS = /\sF\)[ \t]*(\S.{0,30}?)\s+G\)[ \t]*(\S.{0,30})/g;
 /** The end of a teletype envelope. Example: `NNNN`. */
 const ENVELOPE_FOOTER = /\s(?:NNNN|UNQUOTE)$/;
 
@@ -42,16 +42,20 @@ export function removeEnvelopeEnd(text: string): string {
   return hasUnmatchedBracket ? content.slice(0, -1).trimEnd() : content;
 }
 
-/** Splits the text after `E)`. Each part of a long message has its own items F and G, which must agree. */
+/** Each part of a long message has its own items F and G, which must agree. */
+function hasConflictingItems(matches: RegExpExecArray[]): boolean {
+  return matches.length > 1 && new Set(matches.map(([items]) => removeEnvelopeEnd(items.trim()))).size > 1;
+}
+
+/** Splits the text after `E)`. */
 function splitTrailingItems(text: string): Pick<IcaoMessage, 'E' | 'F' | 'G'> {
-  const matches = findAllMatches(text, LIMIT_ITEMS);
+  const matches = text.includes('G)') ? findAllMatches(text, LIMIT_ITEMS) : [];
   const match = matches.at(-1);
-  const distinctItems = new Set(matches.map(([items]) => removeEnvelopeEnd(items.trim())));
-  if (!match || distinctItems.size > 1) return { E: text.trim() };
+  if (!match || hasConflictingItems(matches)) return { E: text.trim() };
   const isAtEnd = match.index + match[0].length === text.length;
   return {
     E: (isAtEnd ? text.slice(0, match.index) : text).trim(),
-    F: match[1]?.trim(),
+    F: match[1],
     G: match[2]?.trim(),
   };
 }

@@ -26,6 +26,8 @@ const GROUND_DATUM = /AGL|SFC|GND/;
 /** The limits in the body of a US notice. Examples: `SFC-400FT AGL`, `9000FT UP TO BUT NOT INCLUDING FL180`. */
 const US_BAND =
   /\b(?:SFC|FL\d{3}|\d+FT(?:\s(?:AGL|MSL))?)(?:-|\sUP TO BUT NOT INCLUDING\s)(?:UNL|FL\d{3}|\d+FT(?:\s(?:AGL|MSL))?)/g;
+/** Rules out most texts faster than `US_BAND`. Example: `-400FT`. */
+const US_BAND_END = /-(?:UNL|FL|\d+FT)|NOT INCLUDING/;
 /** Examples: `FL250`, `4000FT`. */
 const ALTITUDE = /FL\d{3}|\dFT/;
 /** Example: the dash of `SFC-400FT`. */
@@ -67,7 +69,7 @@ function parseUsLimit(text: string, band: string): AltitudeLimit | null {
 
 /** Returns null when `body` has no band, and no limits when its band may not cover the whole notice. */
 function findUsLimits(body: string): Limits | null {
-  const bands = body.match(US_BAND);
+  const bands = US_BAND_END.test(body) ? body.match(US_BAND) : null;
   if (!bands) return null;
   const band = bands[0];
   // A GPS notice gives one band, then a radius for each lower altitude.
@@ -78,9 +80,13 @@ function findUsLimits(body: string): Limits | null {
 }
 
 /** 000/999 is the default of a notice without limits. */
-function readQLineLimits({ lowerLevel = '', upperLevel = '' }: QLine): Limits {
-  if (lowerLevel === '000' && (upperLevel === '999' || upperLevel === '000')) return NO_LIMITS;
-  return { lowerLimit: parseLimit(`FL${lowerLevel}`), upperLimit: parseLimit(`FL${upperLevel}`) };
+function hasDefaultLevels({ lowerLevel, upperLevel }: QLine): boolean {
+  return lowerLevel === '000' && (upperLevel === '999' || upperLevel === '000');
+}
+
+function readLimit(itemText: string | undefined, qLineLevel: string | undefined): AltitudeLimit | null {
+  if (itemText) return parseLimit(itemText);
+  return qLineLevel ? parseLimit(`FL${qLineLevel}`) : null;
 }
 
 /** Items F and G override the Q-line, whose levels are rounded and can be converted from another datum. */
@@ -88,12 +94,10 @@ export function readLimits(record: NotamRecord, message: Message, qLine: QLine):
   const usLimits = isUsNotice(record) ? findUsLimits(message.text) : null;
   // Items F and G of a US notice are generated from its body, and can lose the datum.
   if (usLimits) return usLimits;
-  const fallback = readQLineLimits(qLine);
-  const lowerText = message.items.F ?? record.lowerLimit;
-  const upperText = message.items.G ?? record.upperLimit;
+  const levels = hasDefaultLevels(qLine) ? null : qLine;
   return {
-    lowerLimit: lowerText ? parseLimit(lowerText) : fallback.lowerLimit,
-    upperLimit: upperText ? parseLimit(upperText) : fallback.upperLimit,
+    lowerLimit: readLimit(message.items.F ?? record.lowerLimit, levels?.lowerLevel),
+    upperLimit: readLimit(message.items.G ?? record.upperLimit, levels?.upperLevel),
   };
 }
 

@@ -168,3 +168,13 @@ describe('malformed record', () => {
     });
   });
 });
+
+it.each(['F) SFC\rG) FL120\rEND PART 1', 'F) SFC \r\n G) FL120', 'F) \tSFC G)\tFL120'])(
+  'reads the items of %j',
+  (items) => {
+    expect(decodeIcaoMessage(`${LEADING_ITEMS}E) PJE ${items}`)).toMatchObject({
+      lowerLimit: { label: 'SFC' },
+      upperLimit: { label: 'FL120' },
+    });
+  },
+);

@@ -1,4 +1,4 @@
-import { cleanText } from './cleanText';
+import { cleanText, normalizeLineEnds, removeMarkup } from './cleanText';
 import { splitDomesticMessage } from './domesticMessage';
 import {
   type IcaoHeader,
@@ -45,13 +45,15 @@ function readOwnHeader(items: IcaoMessage, record: NotamRecord): IcaoHeader | nu
 
 /** A SNOWTAM has lettered items of its own, and its `text` field can lack the first of them. */
 function readIcaoBody(textField: string, items: IcaoMessage): string {
-  return items.header.includes('SNOWTAM') ? '' : removeEnvelopeEnd(textField || (items.E ?? ''));
+  return items.header.includes('SNOWTAM')
+    ? ''
+    : removeEnvelopeEnd(textField || normalizeLineEnds(items.E ?? ''));
 }
 
 export function readMessage(record: NotamRecord): Message {
   const textField = cleanText(record.text ?? '');
   const isTextWhole = isWholeIcaoMessage(textField, record);
-  const icaoText = cleanText(record.icaoMessage ?? '') || (isTextWhole ? textField : '');
+  const icaoText = removeMarkup(record.icaoMessage ?? '') || (isTextWhole ? textField : '');
   const items = splitIcaoMessage(icaoText);
   const header = readOwnHeader(items, record);
   // The `text` field of a domestic notice can lack the end of its schedule, so its message is preferred.
@@ -59,7 +61,7 @@ export function readMessage(record: NotamRecord): Message {
     hasDomesticFormat(record) && !header ? cleanText(record.domesticMessage ?? '') || textField : '';
   const domestic = domesticText ? splitDomesticMessage(domesticText) : null;
   const body = domestic?.body ?? readIcaoBody(isTextWhole ? '' : textField, items);
-  const rawText = domesticText || icaoText || textField;
+  const rawText = domesticText || normalizeLineEnds(icaoText) || textField;
   return {
     format: domestic ? 'domestic' : 'icao',
     messageType: MESSAGE_TYPES.get(header?.type ?? record.type) ?? 'new',

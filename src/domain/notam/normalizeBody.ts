@@ -1,10 +1,10 @@
 import type { NotamRecord } from './notamRecord';
 import { isUsNotice } from './usNotice';
 
-const LINE_END_OR_PADDING = /\s{2,}|\n/g;
+const REPEATED_WHITESPACE = /\s\s+/g;
 
 function joinLines(text: string): string {
-  return text.replace(LINE_END_OR_PADDING, ' ');
+  return text.replace(REPEATED_WHITESPACE, ' ').replaceAll('\n', ' ');
 }
 
 /**

@@ -31,7 +31,7 @@ export interface AltitudeLimit {
 export interface Withdrawal {
   reason: 'cancelled' | 'replaced';
   withdrawnAt: Timestamp;
-  /** The NOTAMR or NOTAMC that names it, or null when it is only missing from a reply. */
+  /** The NOTAMR or NOTAMC that names it, or null when it is only missing from a response. */
   byNotamId: string | null;
 }
 

@@ -2,7 +2,7 @@ import { Q_CODE_CONDITIONS } from './qCodeConditions';
 import { Q_CODE_SUBJECT_GROUPS, Q_CODE_SUBJECTS } from './qCodeSubjects';
 
 /** Stands for a subject or a condition that only the text gives. */
-export const PLAIN_LANGUAGE_CODE = 'XX';
+const PLAIN_LANGUAGE_CODE = 'XX';
 
 /** `MR` for `QMRLC`. */
 export function getSubjectCode(qCode: string | null): string {
@@ -14,7 +14,7 @@ export function getConditionCode(qCode: string | null): string {
   return qCode?.slice(3, 5) ?? PLAIN_LANGUAGE_CODE;
 }
 
-export function describeSubjectCode(subjectCode: string): string | null {
+function describeSubjectCode(subjectCode: string): string | null {
   return Q_CODE_SUBJECTS[subjectCode] ?? Q_CODE_SUBJECT_GROUPS[subjectCode.charAt(0)] ?? null;
 }
 

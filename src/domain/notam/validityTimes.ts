@@ -19,12 +19,12 @@ const COMPACT_TIME = /^(\d\d)?(\d\d)(\d\d)(\d\d)(\d\d)(\d\d)(?!\d)/;
 const ESTIMATED_END = /^(?:\d+[ /]?EST|UFN)/;
 
 const FIRST_TWO_DIGIT_YEAR_OF_1900S = '90';
-const SHORTEST_MONTH_DAY_COUNT = 28;
+const LAST_DAY_OF_SHORTEST_MONTH = '28';
 
 /** `Date.parse` moves 30 February into March instead of rejecting it. */
 function hasExistingDay(isoTime: string): boolean {
-  const day = Number(isoTime.slice(8, 10));
-  return day <= SHORTEST_MONTH_DAY_COUNT || new Date(isoTime.slice(0, 10)).getUTCDate() === day;
+  const day = isoTime.slice(8, 10);
+  return day <= LAST_DAY_OF_SHORTEST_MONTH || new Date(isoTime.slice(0, 10)).getUTCDate() === Number(day);
 }
 
 function parseIsoTime(text: string): Timestamp | null {
@@ -46,7 +46,7 @@ export function parseNotamTime(text: string | undefined): Timestamp | null {
   return text ? (parseIsoTime(text) ?? parseCompactTime(text)) : null;
 }
 
-/** The record's fields come first, because the ICAO translation of an FDC notice can be stale. */
+/** The record's fields take precedence: items B and C, when generated for an FDC notice, can be outdated. */
 export function readValidityTimes(
   record: NotamRecord,
   message: Message,

@@ -19,7 +19,7 @@ function hasDaySelector(tokens: ScheduleToken[]): boolean {
   return tokens.some((token) => token.kind === 'daily' || isDayToken(token));
 }
 
-/** For `1745-2130 TUE THU AND 1730-2130 SUN`: gives each clause the days that follow it. */
+/** For `1615-2045 MON WED AND 0915-1145 SAT`: gives each clause the days that follow it. */
 function attachFollowingDays({ clauses, trailingTokens }: ClauseList): Clause[] {
   return clauses.map((clause, index) => ({
     ...clause,

@@ -35,7 +35,7 @@ function normalizeText(text: string | null | undefined): string | null {
   return text?.replace(WHITESPACE, ' ').trim() || null;
 }
 
-/** A US notice ends with its schedule: `RWY 05/23 CLSD MON-FRI 0300-1000`. */
+/** A US notice ends with its schedule: `RWY 07/25 CLSD MON-FRI 0315-0945`. */
 function findBodySchedule(body: string): string | null {
   if (!FINAL_TIME.test(body.slice(-MAX_BODY_SCHEDULE_LENGTH))) return null;
   const words = body.replace(FINAL_TIME, '$1').split(WHITESPACE);

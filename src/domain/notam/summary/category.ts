@@ -44,6 +44,9 @@ const CATEGORIES_BY_SUBJECT: Readonly<Record<string, NotamCategory | null>> = {
   W: 'airspace',
 };
 
+/** Example: `RWY` in `RWY 09/27 CLSD`. */
+const FIRST_WORD = /^\S*/;
+
 const CATEGORIES_BY_US_KEYWORD = new Map<string, NotamCategory>([
   ['AD', 'aerodrome'],
   ['APRON', 'aerodrome'],
@@ -98,7 +101,7 @@ export function categorizeNotice({ opening, subjectCode }: Notice): NotamCategor
   const defaultCategory = subjectCode.startsWith('M') ? 'aerodrome' : 'other';
   return (
     CATEGORIES_BY_SUBJECT[tableKey] ??
-    CATEGORIES_BY_US_KEYWORD.get(opening.split(' ', 1).join()) ??
+    CATEGORIES_BY_US_KEYWORD.get(FIRST_WORD.exec(opening)?.[0] ?? '') ??
     findCategoryWord(opening)?.label ??
     (findActivity(opening) ? 'airspace' : defaultCategory)
   );

@@ -28,7 +28,8 @@ interface ClosureStatement extends ClosureSubject {
 const FULLY_CLOSED = 'closed';
 const MAX_SUBJECT_LENGTH = 160;
 
-const CLOSURE_KINDS_BY_Q_CODE: Readonly<Record<string, ClosureKind>> = { FALC: 'aerodrome', MRLC: 'runway' };
+const CLOSED_CONDITION_CODE = 'LC';
+const CLOSURE_KINDS_BY_SUBJECT: Readonly<Record<string, ClosureKind>> = { FA: 'aerodrome', MR: 'runway' };
 
 const CLOSING_STATE = createPhrasePattern(
   [...CLOSED_PHRASES, ...UNUSABLE_PHRASES, 'SUSPENDED', 'PROHIBITED'],
@@ -36,8 +37,8 @@ const CLOSING_STATE = createPhrasePattern(
 );
 /** Examples: `. `, `; `, ` - RWY`, `2) `, but not the dash of `09 - 27`. */
 const CLAUSE_BOUNDARY = /[.;] |\.(?=[A-Z])| - ?(?=RWY|AD )|\b\d\) ?/;
-/** A whole runway or the aerodrome with nothing else. Examples: `RWY 09/27 `, `AD IS `. */
-const BARE_SUBJECT = /^(?:(?:RWY|RUNWAY) ?[\w/]+|AD|AERODROME|AIRPORT) (?:IS )?$/;
+/** A whole runway or the aerodrome at the start of the text. Examples: `RWY 09/27 `, `AD IS `. */
+const BARE_SUBJECT = /^(?:(?:RWY|RUNWAY) ?[\w/]+|AD|AERODROME|AIRPORT) (?:IS )?/;
 /** Examples: ` AS ALTN`, ` FOR DIVERSIONS`. */
 const AS_ALTERNATE = /^ (?:AS|FOR) (?:\w+ ){0,3}(?:ALTN|ALTERNATE|DIVERSION)/;
 /** Examples: `CLOSURE OF THE RUNWAY`, `RWY 09/27 CLOSURE`. The subject is the first or the second group. */
@@ -53,10 +54,20 @@ function isClosingState(
   if (CLOSED_PHRASES.includes(stateMatch[0]) || codedKind) return true;
   if (!UNUSABLE_PHRASES.includes(stateMatch[0])) return false;
   const endIndex = stateMatch.index + stateMatch[0].length;
-  return BARE_SUBJECT.test(text.slice(0, stateMatch.index)) && !AS_ALTERNATE.test(text.slice(endIndex));
+  return BARE_SUBJECT.exec(text)?.[0].length === stateMatch.index && !AS_ALTERNATE.test(text.slice(endIndex));
+}
+
+/** False only when `isClosingState` rejects every state in `text`, which saves the search for them. */
+function canHaveClosingState(text: string, codedKind: ClosureKind | undefined): boolean {
+  return (
+    codedKind !== undefined ||
+    BARE_SUBJECT.test(text) ||
+    CLOSED_PHRASES.some((phrase) => text.includes(phrase))
+  );
 }
 
 function findStatements(text: string, codedKind: ClosureKind | undefined): ClosureStatement[] {
+  if (!canHaveClosingState(text, codedKind)) return [];
   const statements: ClosureStatement[] = [];
   let previousEndIndex = 0;
   for (const stateMatch of findAllMatches(text, CLOSING_STATE)) {
@@ -128,7 +139,8 @@ function describeUnconfirmedClosure(
 
 /** Finds aerodrome and runway closures anywhere in the text, whatever the Q-code says. */
 export function findClosure(notice: Notice): Closure | null {
-  const codedKind = CLOSURE_KINDS_BY_Q_CODE[notice.subjectCode + notice.conditionCode];
+  const codedKind =
+    notice.conditionCode === CLOSED_CONDITION_CODE ? CLOSURE_KINDS_BY_SUBJECT[notice.subjectCode] : undefined;
   return (
     describeStatements(findStatements(notice.wholeText, codedKind)) ??
     describeUnconfirmedClosure(notice, codedKind)

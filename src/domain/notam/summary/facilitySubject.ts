@@ -19,7 +19,7 @@ const EDITS: [pattern: RegExp, replacement: string][] = [
   [/ \([A-Z]{2,5}\)(?! RWY)/, ''], // (PAPI), but not RNAV (GPS) RWY 09
   [/(?:[ ,:-]|\b(?:IS|ARE|WILL|BE|HAS|BEEN|TEMPO|TEMPORARY|TEMPORARILY|COMPLETELY))+$/, ''], // WILL BE
   [/^(RWY|TWY)( \S+) \1 (?=[A-Z]{3})/, '$1$2 '], // RWY 09 RWY END ID LGT
-  [/(?<=^TWY .*)(,| BTN| AND) TWY /g, '$1 '], // TWY A, TWY B
+  [/(,| BTN| AND) TWY (?<=^TWY .*)/g, '$1 '], // TWY A, TWY B
   [/^TWY(?= \w{1,3}(?:,| AND \w{1,3}$))/, 'TWYS'], // TWY A, B
   [/^(?:ACFT |AIRCRAFT )?(?:PRKG |PARKING )?(STANDS?) (?:NR\b[.: ]*)?/, '$1 '], // ACFT STAND NR 7
   [/^(TWY|RWY|APRON) ALL /, 'ALL $1 '], // TWY ALL EDGE LGT

@@ -26,16 +26,17 @@ const OPENING_LENGTH = 240;
 
 /** Removed from the start of the text, in this order. */
 const PREAMBLES = [
-  /^-? ?TESTO .*? ENGLISH (?:TEXT|VERSION)[ :]+/, // TESTO ITALIANO: ... ENGLISH TEXT:
-  /^PART \d+ OF \d+ /, // PART 1 OF 2
-  /^\[US DOD[A-Z ]*\] /, // [US DOD PROCEDURAL NOTAM]
-  /^\/[A-Z]{3}\/ /, // /ABC/
-  /^[A-Z]{2}\.\. ?/, // NY..
-  /^(?:[-.*] ?|1[.)] ?(?=[A-Z]))/, // 1.
+  /-? ?TESTO .*? ENGLISH (?:TEXT|VERSION)[ :]+/, // TESTO ITALIANO: ... ENGLISH TEXT:
+  /PART \d+ OF \d+ /, // PART 1 OF 2
+  /\[US DOD[A-Z ]*\] /, // [US DOD PROCEDURAL NOTAM]
+  /\/[A-Z]{3}\/ /, // /ABC/
+  /[A-Z]{2}\.\. ?/, // NY..
+  /[-.*] ?|1[.)] ?(?=[A-Z])/, // 1.
 ];
+const PREAMBLE_SEQUENCE = new RegExp(`^${PREAMBLES.map(({ source }) => `(?:${source})?`).join('')}`);
 
 /** A full stop, but not that of an initial or of `NO. 5`. Example: `CLSD. USE`. */
-const SENTENCE_END = /(?<!\b(?:NO|NR|ST|REF|MAX|FREQ|[A-Z]\.[A-Z]))[.;](?: |$)/;
+const SENTENCE_END = /[.;](?= |$)(?<!\b(?:NO|NR|ST|REF|MAX|FREQ|[A-Z]\.[A-Z])[.;])/;
 
 /** Example: `REF AIP AD 2.12. `. */
 const LEADING_CITATION = /^REF(?:ER|ERENCE)?\b.{8,100}?[.:] (?=[A-Z]{2}.{16})/;
@@ -55,8 +56,8 @@ export function getFirstSentence(text: string): string {
   return endIndex < 0 ? text : text.slice(0, endIndex);
 }
 
-function removePreamble(text: string): string {
-  return PREAMBLES.reduce((remainder, preamble) => remainder.replace(preamble, ''), text);
+function removeCitations(text: string): string {
+  return text.includes('REF') ? text.replace(LEADING_CITATION, '').replace(TRAILING_CITATION, '') : text;
 }
 
 /** `body` is the result of `normalizeBody`. */
@@ -64,8 +65,8 @@ export function createNotice(
   body: string,
   { qCode, upperLimit }: Pick<Notam, 'qCode' | 'upperLimit'>,
 ): Notice {
-  const wholeText = removePreamble(body.toUpperCase());
-  const text = wholeText.replace(LEADING_CITATION, '').replace(TRAILING_CITATION, '');
+  const wholeText = body.toUpperCase().replace(PREAMBLE_SEQUENCE, '');
+  const text = removeCitations(wholeText);
   const conditionCode = getConditionCode(qCode);
   const opening = text.slice(0, OPENING_LENGTH);
   return {

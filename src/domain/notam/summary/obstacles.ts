@@ -82,6 +82,7 @@ const REMOVAL = createPhrasePattern([
 function findGreatestHeight(text: string): string | undefined {
   for (const [pattern, datum] of HEIGHT_PATTERNS) {
     const matches = findAllMatches(text, pattern);
+    if (matches.length === 0) continue;
     const unit = matches.some((match) => match[2] === 'FT') ? 'FT' : 'M';
     const heights = matches
       .filter((match) => match[2] === unit)

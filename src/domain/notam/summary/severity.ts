@@ -19,12 +19,16 @@ const RESTRICTIVE_WORD = createPhrasePattern(
   `),
 );
 
+/** The subject ends where the state starts. */
+function hasMinorSubject(sentence: string): boolean {
+  const subjectIndex = sentence.search(MINOR_SUBJECT);
+  return subjectIndex >= 0 && subjectIndex < (findState(sentence)?.startIndex ?? Infinity);
+}
+
 /** Rates a notice that is neither a closure nor an airspace restriction, which are critical. */
 export function rateSeverity(notice: Notice, category: NotamCategory): Severity {
   const { wholeText, firstSentence, subjectCode, conditionCode, isTrigger } = notice;
-  const isMinor =
-    MINOR_SUBJECT_CODES.has(subjectCode) ||
-    MINOR_SUBJECT.test(firstSentence.slice(0, findState(firstSentence)?.startIndex));
+  const isMinor = MINOR_SUBJECT_CODES.has(subjectCode) || hasMinorSubject(firstSentence);
   if (isMinor && !isTrigger) return 'information';
   if (!NEUTRAL_CONDITION_CODES.has(conditionCode)) return 'caution';
   if (conditionCode === 'XX' && (category === 'runway' || category === 'navaid')) return 'caution';

@@ -22,6 +22,7 @@ const SURFACE_DESIGNATOR = /^(?:[A-Z]{2}|\d+M)$/;
 const SURFACE_LIST_BEFORE = /\b(?:TWY|TAXIWAY|TXL|STAND|GATE)S?\s(?:\w{1,3}(?:,\s?|\/|\sAND\s))*$/;
 /** Precedes the id of a navaid or an airport. Examples: `VOR/DME `, `3NM NE `. */
 const CODE_BEFORE = /(?:VOR|DME|NDB|TACAN|VORTAC|IDENT|RADIUS OF|NM [NESW]{1,3})\s$/;
+const MAX_CODE_BEFORE_LENGTH = 'RADIUS OF '.length;
 /** Follows the id of a navaid. Examples: ` VOR`, ` R-270`. */
 const CODE_AFTER = /^\s(?:D?VOR|NDB|TACAN|R-\d{3}\b)/;
 /** Examples: `'SAT'`, `(PER)`. */
@@ -33,7 +34,7 @@ export function isIdentifier(word: string, { before, after }: WordContext): bool
   if (SURFACE_DESIGNATOR.test(word) && SURFACE_LIST_BEFORE.test(before)) return true;
   return (
     word.length <= MAX_CODE_LENGTH &&
-    (CODE_BEFORE.test(before) ||
+    (CODE_BEFORE.test(before.slice(-MAX_CODE_BEFORE_LENGTH)) ||
       CODE_AFTER.test(after) ||
       ENCLOSING_PAIRS.has(before.slice(-1) + after.charAt(0)))
   );

@@ -1,10 +1,16 @@
+import { groupBy } from 'es-toolkit';
+
 /**
  * Builds the pattern that matches any of `phrases` as whole words, the longest first. Phrases hold only
- * letters, digits, spaces, slashes and hyphens.
+ * letters, digits, spaces, slashes and hyphens. Hermes tries every alternative at every word, so phrases are
+ * grouped by their initial: `C(?:LOSED|LSD)|U(?:NLIT)`.
  */
 export function createPhrasePattern(phrases: readonly string[], flags = ''): RegExp {
   const longestFirst = [...phrases].sort((first, second) => second.length - first.length);
-  return new RegExp(`\\b(?:${longestFirst.join('|')})\\b`, flags);
+  const alternatives = Object.entries(groupBy(longestFirst, (phrase) => phrase.charAt(0))).map(
+    ([initial, group]) => `${initial}(?:${group.map((phrase) => phrase.slice(1)).join('|')})`,
+  );
+  return new RegExp(`\\b(?:${alternatives.join('|')})\\b`, flags);
 }
 
 export interface PhraseMatch<Label> {
