@@ -2,19 +2,14 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { MS_PER_HOUR } from '@/domain/time/time';
 import { saveFlightDetails } from '@/services/routes/routeActions';
-import { addHoursToNow, buildNotamRecord } from '@tests/support/factories';
+import { addHoursToNow, buildFlight, buildNotamRecord } from '@tests/support/factories';
 import { chooseMenuAction, getListedIds, getRowName, renderOpenRoute } from '@tests/support/notamScreens';
 import { CRANE_RECORD, RUNWAY_RECORD, TAXIWAY_RECORD } from '@tests/support/refreshFixtures';
 import { applyExternalChange, pressControl } from '@tests/support/renderApp';
 import type { TestContext } from '@tests/support/testPorts';
 
 const LATER_RECORD = buildNotamRecord({ number: 'A0900/27', startHours: 48 });
-const FLIGHT = {
-  departureAt: addHoursToNow(1),
-  durationMinutes: 60,
-  maxAltitudeFt: 5000,
-  flightRules: 'IFR',
-} as const;
+const FLIGHT = buildFlight({ departureAt: addHoursToNow(1) });
 
 async function renderRouteWithFlight(): Promise<TestContext> {
   const { context, route } = await renderOpenRoute([RUNWAY_RECORD, LATER_RECORD]);

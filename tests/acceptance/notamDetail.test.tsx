@@ -1,10 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { NotamRecord } from '@/domain/notam/notamRecord';
 import { buildNotamRecord } from '@tests/support/factories';
 import { getRowName, openHomeRoute, renderOpenRoute } from '@tests/support/notamScreens';
 import { buildSuccessorRecord, createLoadedRoute, RUNWAY_RECORD } from '@tests/support/refreshFixtures';
-import { applyExternalChange, pressControl, renderApp } from '@tests/support/renderApp';
+import { applyExternalChange, pressControl, renderApp, setSwitch } from '@tests/support/renderApp';
 
 const AIRPORT_RECORD = buildNotamRecord({ location: 'LSZH', number: 'A0001/27' });
 const FIR_RECORD = buildNotamRecord({ location: 'LSAS', number: 'W0002/27', text: 'DANGER AREA ACT' });
@@ -19,8 +19,7 @@ describe('with local time on', () => {
     const { context } = await createLoadedRoute([AIRPORT_RECORD, FIR_RECORD], ['LSZH']);
     await renderApp(context);
     await pressControl('Settings');
-    const localTimeSwitch = await screen.findByLabelText('Local time');
-    await applyExternalChange(() => fireEvent(localTimeSwitch, 'valueChange', true));
+    await setSwitch('Local time', true);
     await pressControl('Back');
     await openHomeRoute();
   });

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { Modal } from 'react-native';
 
 import type { NotamRecord } from '@/domain/notam/notamRecord';
 
 import { createLoadedRoute, type LoadedRoute } from './refreshFixtures';
-import { applyExternalChange, pressControl, renderApp } from './renderApp';
+import { pressControl, renderApp } from './renderApp';
 
 const NOTAM_ID = /^[A-Z]\d{4}\/\d\d$/;
 
@@ -35,11 +34,7 @@ export function getListedIds(): string[] {
     .sort();
 }
 
-/** On iOS the action runs once the native modal reports its dismissal, which Jest's Modal never does. */
 export async function chooseMenuAction(title: string): Promise<void> {
   await pressControl('Route menu');
   await pressControl(title);
-  await applyExternalChange(() =>
-    screen.UNSAFE_queryAllByType(Modal).forEach(({ props }) => props.onDismiss?.()),
-  );
 }

@@ -13,7 +13,12 @@ import { Section } from '@/components/ui/SectionLabel';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SheetPanel } from '@/components/ui/SheetPanel';
 import type { RouteBriefing } from '@/domain/briefing/briefing';
-import { applyFilter, findAlreadyInForce, STATUS_FILTER_LABELS } from '@/domain/filter/applyFilter';
+import {
+  applyFilter,
+  findAlreadyInForce,
+  getWindow,
+  STATUS_FILTER_LABELS,
+} from '@/domain/filter/applyFilter';
 import { DEFAULT_FILTER, type Filter } from '@/domain/filter/filter';
 import { filterSchema } from '@/domain/filter/filterSchema';
 import { countByCategory } from '@/domain/filter/filterSummary';
@@ -46,12 +51,12 @@ export function FilterForm({ briefing, onClose }: { briefing: RouteBriefing; onC
   });
   const { field } = useController({ control, name: 'filter' });
   const filter = field.value;
-  const allowClose = useDiscardConfirmation(filter.text !== '' && filter.text !== route.filter.text);
+  const markSaved = useDiscardConfirmation(filter.text !== '' && filter.text !== route.filter.text);
 
   const categoryCounts = countByCategory(items, filter, now);
   const resultCount = applyFilter(items, filter, now).length;
   const inForceCount = findAlreadyInForce(items, { ...filter, includeInForce: false }, now).length;
-  const hasWindow = filter.windowHours !== null || filter.windowStartAt !== null;
+  const hasWindow = getWindow(filter, now) !== null;
 
   function changeFilter(changes: Partial<Filter>): void {
     field.onChange({ ...filter, ...changes });
@@ -63,7 +68,7 @@ export function FilterForm({ briefing, onClose }: { briefing: RouteBriefing; onC
       {
         onSuccess() {
           playHaptic('selection');
-          allowClose();
+          markSaved();
           onClose();
         },
       },

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import type { BriefingItem } from '@/domain/briefing/briefing';
-import { findClosures } from '@/domain/filter/filterSummary';
-import { formatCount, formatInteger } from '@/domain/text/formatCount';
+import { findClosures, formatClosureSuffix } from '@/domain/filter/filterSummary';
+import { formatInteger } from '@/domain/text/formatCount';
 import type { Timestamp } from '@/domain/time/time';
 
 interface HiddenSummaryProps {
@@ -22,13 +22,12 @@ export function HiddenSummary(props: HiddenSummaryProps): ReactNode {
 
   const hiddenItems = difference(items, visibleItems);
   const closureCount = findClosures(hiddenItems, now).length;
-  const closureSuffix = closureCount > 0 ? `, including ${formatCount(closureCount, 'closure')}` : '';
   return (
     <Banner
       icon="eye-off-outline"
       tone={closureCount > 0 ? 'caution' : 'accent'}
       message={compact([
-        `${formatInteger(hiddenItems.length)} hidden${closureSuffix}`,
+        `${formatInteger(hiddenItems.length)} hidden${formatClosureSuffix(closureCount)}`,
         filterDescription,
       ]).join('\n')}
       action={{ label: 'Clear', onPress: onClear }}

@@ -16,7 +16,10 @@ export const STATUS_FILTER_LABELS: Record<Filter['status'], string> = {
   all: 'All',
 };
 
-function getWindow({ windowHours, windowStartAt, windowEndAt }: Filter, now: Timestamp): Period | null {
+export function getWindow(
+  { windowHours, windowStartAt, windowEndAt }: Filter,
+  now: Timestamp,
+): Period | null {
   if (windowHours !== null) return { startAt: now, endAt: now + windowHours * MS_PER_HOUR };
   if (windowStartAt === null || windowEndAt === null) return null;
   return { startAt: windowStartAt, endAt: windowEndAt };

@@ -34,3 +34,8 @@ export function listClosureNames(items: BriefingItem[], now: Timestamp): string[
   if (unnamedCount <= 1) return names;
   return [...names.slice(0, MAX_NAMED_CLOSURE_COUNT), formatCount(unnamedCount, 'more closure')];
 }
+
+/** Follows a count of omitted NOTAMs. Example: `, including 2 closures`. Empty for zero. */
+export function formatClosureSuffix(closureCount: number): string {
+  return closureCount > 0 ? `, including ${formatCount(closureCount, 'closure')}` : '';
+}

@@ -1,10 +1,7 @@
-import { deburr } from 'es-toolkit';
-
 import type { BriefingItem } from '@/domain/briefing/briefing';
-import { normalizeSearchText } from '@/domain/text/normalizeSearchText';
+import { normalizeSearchText, removeAccents } from '@/domain/text/normalizeSearchText';
 
 const TERM_DELIMITER = /[\s,;]+/;
-const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
 /** Matches `a` and `u s`, which would otherwise be a prefix of countless words. */
 const TRAILING_SINGLE_LETTER = /(^| )[a-z]$/;
 const LEADING_LETTER = /^[a-z]/;
@@ -30,8 +27,7 @@ function getSearchableText({ notam, copies }: BriefingItem): string {
     notam.upperLimit?.label,
     ...copies.map((copy) => `${copy.notamId}|${copy.location}`),
   ].join('|');
-  // `deburr` iterates over every character, and fewer than 1% of NOTAMs need it.
-  return (NON_ASCII_CHARACTER.test(text) ? deburr(text) : text).toLowerCase();
+  return removeAccents(text).toLowerCase();
 }
 
 /** Keeps the items that contain every term of `query`, ignoring case, accents, separators and term order. */

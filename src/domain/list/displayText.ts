@@ -5,7 +5,7 @@ import type { Notam } from '@/domain/notam/notam';
 /** More than a card can show on a tablet. A text can have 64,000 characters, which are slow to lay out. */
 const MAX_PREVIEW_LENGTH = 400;
 const MAX_BLOCK_LINE_COUNT = 60;
-/** Matches the slash before the position in `Q) EGTT/QMRLC/IV/NBO/A/000/999/5128N00028W005`. */
+/** Matches the slash before the position in `Q) EGTT/QMRLC/IV/NBO/A/000/999/5130N00030W005`. */
 const Q_LINE_POSITION_SEPARATOR = /\/(?=\d{4}[NS]\d{5}[EW])/;
 const MISSING_TEXT_MESSAGE = 'The text of this NOTAM is missing. Check an official briefing.';
 

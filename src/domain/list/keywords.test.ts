@@ -24,7 +24,7 @@ describe('splitAtKeywords', () => {
   });
 
   it('marks item labels but not a bracket after a taxiway name', () => {
-    const text = 'A) EGLL B) 2703010900 C) PERM\nE) TWY W (BTN J AND B) CLSD';
+    const text = 'A) EGLL B) 2703010900 C) PERM\nE) TWY K (SOUTH OF B) CLSD';
 
     expect(findKeywords(text, 'itemLabel')).toEqual(['A)', 'B)', 'C)', 'E)']);
   });

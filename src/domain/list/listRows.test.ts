@@ -3,6 +3,7 @@ import {
   addHoursToNow,
   buildBriefingItem,
   buildBriefingLocation,
+  buildFlight,
   buildRoute,
   NOW,
 } from '@tests/support/factories';
@@ -24,10 +25,7 @@ const TOMORROW = buildBriefingItem(
 const ITEMS = [TOMORROW, EARLIER, TODAY];
 
 function buildFlightRoute(departureHours: number) {
-  const departureAt = addHoursToNow(departureHours);
-  return buildRoute({
-    flight: { departureAt, durationMinutes: 60, maxAltitudeFt: 5000, flightRules: 'IFR' },
-  });
+  return buildRoute({ flight: buildFlight({ departureAt: addHoursToNow(departureHours) }) });
 }
 
 function describeRow(row: ListRow): string {

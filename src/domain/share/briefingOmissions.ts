@@ -1,8 +1,9 @@
 import { groupBy } from 'es-toolkit';
 
+import { formatClosureSuffix } from '@/domain/filter/filterSummary';
 import { describeExclusions, type Exclusion } from '@/domain/flight/flight';
 import type { Notam } from '@/domain/notam/notam';
-import { formatCount, formatInteger } from '@/domain/text/formatCount';
+import { formatInteger } from '@/domain/text/formatCount';
 
 /** A stored NOTAM that a shared briefing leaves out. */
 export interface Omission {
@@ -28,8 +29,7 @@ function describeGroup(omissions: Omission[]): string {
   }
   // Unlike the flight details, a filter or a selection can leave out a closure that applies.
   const closureCount = omissions.filter(({ notam }) => notam.closure !== null).length;
-  const closureNote = closureCount > 0 ? `, including ${formatCount(closureCount, 'closure')}` : '';
-  return `${formatInteger(omissions.length)} ${CAUSE_PHRASES[cause]}${closureNote}`;
+  return `${formatInteger(omissions.length)} ${CAUSE_PHRASES[cause]}${formatClosureSuffix(closureCount)}`;
 }
 
 /** One group for each reason. */

@@ -1,7 +1,8 @@
 import { useRefresh } from './useRefresh';
 import { useRefreshTrigger } from './useRefreshTrigger';
 
-export function useAutomaticRefresh(): void {
+/** Keeps every route up to date, or only `routeIds`, which then go ahead of all other routes. */
+export function useAutomaticRefresh(routeIds?: readonly string[]): void {
   const { refreshRoutes } = useRefresh();
-  useRefreshTrigger(() => refreshRoutes({ isStaleOnly: true }));
+  useRefreshTrigger(() => refreshRoutes({ routeIds, isStaleOnly: true }));
 }

@@ -3,9 +3,8 @@ import { expect, type Page } from '@playwright/test';
 import { MS_PER_HOUR } from '@/domain/time/time';
 import { addAlert, chooseAlertTarget } from '@tests/browser/alertActions';
 import { captureScreen, clickButton, openApp, test } from '@tests/browser/fixtures';
+import { PREVIEW_PARAMETERS } from '@tests/browser/notamActions';
 import { buildHourlyRecords } from '@tests/support/alertFixtures';
-
-import { PREVIEW_PARAMETERS } from '../notamActions';
 
 async function openAlerts(page: Page, parameters: Record<string, string> = {}): Promise<void> {
   await openApp(page, { ...PREVIEW_PARAMETERS, ...parameters });

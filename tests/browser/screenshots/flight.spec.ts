@@ -1,14 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreen, clickButton, test } from '@tests/browser/fixtures';
+import { enterFlight } from '@tests/browser/flightActions';
 import {
   clickOption,
   getNotamRows,
   openSampleRoute,
   startWithSampleRoute,
 } from '@tests/browser/notamActions';
-
-import { enterFlight } from '../flightActions';
 
 async function openShareSheet(page: Page): Promise<void> {
   await clickButton(page, 'Route menu');

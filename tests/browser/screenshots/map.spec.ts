@@ -1,4 +1,5 @@
 import { captureScreen, clickButton, openApp, test } from '@tests/browser/fixtures';
+import { enterFlight } from '@tests/browser/flightActions';
 import { dragStroke, getMarker, increaseRadius, openDrawMode, openRouteMap } from '@tests/browser/mapActions';
 import {
   clickOption,
@@ -8,8 +9,6 @@ import {
   startWithSampleRoute,
 } from '@tests/browser/notamActions';
 import { chooseLocation, fillField, openRouteForm } from '@tests/browser/routeActions';
-
-import { enterFlight } from '../flightActions';
 
 const ERROR_TOAST_DURATION_MS = 8000;
 

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { captureScreen, clickButton, openApp, test } from '@tests/browser/fixtures';
+import { PREVIEW_PARAMETERS } from '@tests/browser/notamActions';
 import {
   dragRouteCard,
   fillField,
@@ -8,8 +9,6 @@ import {
   getSearchField,
   openRouteForm,
 } from '@tests/browser/routeActions';
-
-import { PREVIEW_PARAMETERS } from '../notamActions';
 
 const LONGEST_NAME = 'Wednesday Mediterranean summer programme';
 

@@ -1,6 +1,5 @@
 import { captureScreen, clickButton, openApp, test } from '@tests/browser/fixtures';
-
-import { PREVIEW_PARAMETERS } from '../notamActions';
+import { PREVIEW_PARAMETERS } from '@tests/browser/notamActions';
 
 test('settings', async ({ page }) => {
   await openApp(page, { ...PREVIEW_PARAMETERS, permission: 'denied' });
