@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { MS_PER_MINUTE } from '@/domain/time/time';
 import { clickButton, test } from '@tests/browser/fixtures';
 import {
   clickOption,
@@ -42,4 +43,18 @@ test('keeps NOTAMs, a filter and a bookmark across a reload without a connection
     await clickButton(page, 'Bookmarks');
     await expect(closureCard).toBeVisible();
   });
+});
+
+test('lists every NOTAM again when the clock ticks just as a search is closed', async ({ page }) => {
+  await startWithSampleRoute(page);
+  await openSampleRoute(page);
+  await clickOption(page, 'radio', 'Compact');
+  await clickButton(page, 'Search NOTAMs');
+  await page.getByRole('textbox').fill('egll rwy09r clsd');
+  await expect(page.getByText(/^No matches at/)).toBeVisible();
+
+  await clickButton(page, 'Close search');
+  await page.evaluate((durationMs) => clearwayDev.clock.advanceBy(durationMs), MS_PER_MINUTE);
+
+  await expect(getNotamRows(page).nth(5)).toBeVisible();
 });

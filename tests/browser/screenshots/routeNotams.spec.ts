@@ -39,7 +39,7 @@ test('filters and search', async ({ page }) => {
   await clickOption(page, 'checkbox', 'Custom');
   await page.getByText('Hide expired').scrollIntoViewIfNeeded();
   await captureScreen(page, 'filters-custom-window');
-  await page.locator('input[type=datetime-local]').last().fill('2027-03-01T06:00');
+  await page.getByLabel('To date', { exact: true }).fill('2027-02-28');
   await page.getByText('The end must be after the start').waitFor();
   await captureScreen(page, 'filters-invalid-window');
   await clickOption(page, 'checkbox', '24 h');
@@ -58,7 +58,7 @@ test('filters and search', async ({ page }) => {
 test('flight and selection', async ({ page }) => {
   await openSampleRoute(page);
   await clickButton(page, /^Flight details/);
-  await page.locator('input[type=datetime-local]').fill('2027-03-01T21:45');
+  await page.getByLabel('Departure hour').selectOption('10');
   await page.getByLabel('Duration').fill('1h35');
   await page.getByLabel('Highest level').fill('FL350');
   await clickOption(page, 'radio', 'IFR');
