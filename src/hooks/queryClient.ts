@@ -1,4 +1,5 @@
-import { QueryClient } from '@tanstack/react-query';
+import { type Query, QueryClient } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
 
 import type { Topic } from '@/storage/database';
 
@@ -18,11 +19,21 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+/**
+ * A running read can have missed the write, so another follows it, which all writes in the meantime share.
+ * Cancelling it instead would show nothing for as long as a refresh keeps writing.
+ */
+async function invalidateQuery(queryClient: QueryClient, query: Query): Promise<void> {
+  await query.promise?.catch(noop);
+  await queryClient.invalidateQueries(
+    { predicate: (candidate) => candidate === query },
+    { cancelRefetch: false },
+  );
+}
+
 export async function invalidateTopics(queryClient: QueryClient, topics: Topic[]): Promise<void> {
-  const filters: Parameters<QueryClient['cancelQueries']>[0] = {
-    predicate: (query) => topics.some((topic) => query.meta?.topics.includes(topic)),
-  };
-  // Invalidation alone does not restart a query's first fetch, which could have read before the write.
-  await queryClient.cancelQueries(filters);
-  await queryClient.invalidateQueries(filters);
+  const queries = queryClient
+    .getQueryCache()
+    .findAll({ predicate: (query) => topics.some((topic) => query.meta?.topics.includes(topic)) });
+  await Promise.all(queries.map((query) => invalidateQuery(queryClient, query)));
 }
