@@ -4,7 +4,7 @@ import { usePlatformComponents } from '@/components/platformComponents';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { Section } from '@/components/ui/SectionLabel';
 import { MS_PER_HOUR, type Timestamp } from '@/domain/time/time';
-import { useNow } from '@/hooks/useNow';
+import { useClockTime } from '@/hooks/useNow';
 import { syncAlerts } from '@/services/alerts/syncAlerts';
 
 import type { SectionProps } from './sectionProps';
@@ -13,7 +13,7 @@ const STEP_HOURS = [1, 6, 24];
 
 export function ClockSection({ controls, runAction }: SectionProps): ReactNode {
   const { DateTimeField } = usePlatformComponents();
-  const now = useNow();
+  const now = useClockTime();
 
   function setClock(nextNow: Timestamp): void {
     controls.clock.setNow(nextNow);

@@ -7,7 +7,7 @@ import { Row, RowGroup } from '@/components/ui/Row';
 import { Section } from '@/components/ui/SectionLabel';
 import { formatUtcDateTime } from '@/domain/time/formatTime';
 import { useNotificationPermission } from '@/hooks/alerts/useNotificationPermission';
-import { useNow } from '@/hooks/useNow';
+import { useClockTime } from '@/hooks/useNow';
 import type { PermissionStatus } from '@/ports/notifier';
 import type { RecordedNotification } from '@dev/fakes/fakeNotifier';
 
@@ -28,7 +28,7 @@ export function NotificationsSection({
   const { notifier } = controls;
   const queryClient = useQueryClient();
   const { status } = useNotificationPermission();
-  const now = useNow();
+  const now = useClockTime();
   const posted = uniqBy(notifier.getDelivered().reverse(), ({ identifier }) => identifier);
   const pending = sortBy(notifier.getPending(), ['at']);
   // A phone also holds notifications from earlier launches, whose content is not recorded.

@@ -11,6 +11,7 @@ export function useIsOnline(): boolean {
   const { data, refetch } = useQuery({
     queryKey: ['isOnline'],
     queryFn: () => network.isOnline(),
+    placeholderData: true,
   });
   useEffect(() => network.addChangeListener(() => void refetch()), [network, refetch]);
   // Android reports no connection to an app in the background, and sends no event when the app returns.

@@ -1,12 +1,27 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/contexts/services';
-import type { Timestamp } from '@/domain/time/time';
+import { MS_PER_MINUTE, type Timestamp } from '@/domain/time/time';
 
-/** The current time, updated on each tick of the clock. */
-export function useNow(): Timestamp {
+function isSameMinute(first: Timestamp, second: Timestamp): boolean {
+  return Math.floor(first / MS_PER_MINUTE) === Math.floor(second / MS_PER_MINUTE);
+}
+
+/** The current time, updated on each tick of the clock and at the end of a pause. Works outside a screen. */
+export function useClockTime({ isPaused = false } = {}): Timestamp {
   const { clock } = useServices();
   const [now, setNow] = useState(() => clock.getNow());
-  useEffect(() => clock.addTickListener(() => setNow(clock.getNow())), [clock]);
+  useEffect(
+    () => (isPaused ? undefined : clock.addTickListener(() => setNow(clock.getNow()))),
+    [clock, isPaused],
+  );
+  // Updating during the render means that no frame after a pause shows an outdated status.
+  if (!isPaused && !isSameMinute(now, clock.getNow())) setNow(clock.getNow());
   return now;
+}
+
+/** The current time for a screen. A covered screen ignores the clock until it has the focus again. */
+export function useNow(): Timestamp {
+  return useClockTime({ isPaused: !useIsFocused() });
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useServices } from '@/contexts/services';
@@ -14,21 +15,28 @@ interface StoredQueryOptions<Data, Selected> {
   isEnabled?: boolean;
   /** Keeps the previous key's data while the next key loads, as in a search. */
   keepsPreviousData?: boolean;
+  /** What a new read leaves unchanged keeps its identity and does not render again. Too slow for a briefing. */
+  hasStructuralSharing?: boolean;
   /** Discards the data on unmount, so that the next mount never renders an outdated result. */
   isDiscardedOnUnmount?: boolean;
 }
 
+/** A covered screen neither reads nor renders. It catches up with all writes when it has the focus again. */
 export function useStoredQuery<Data, Selected = Data>(
   options: StoredQueryOptions<Data, Selected>,
 ): UseQueryResult<Selected> {
   const context = useServices();
+  const isFocused = useIsFocused();
   return useQuery({
     queryKey: options.queryKey,
     queryFn: () => options.loadData(context),
     meta: { topics: options.topics },
     select: options.selectData,
-    enabled: options.isEnabled,
+    // `subscribed: false` would let the cache discard the data, and a list would lose its scroll position.
+    enabled: isFocused && options.isEnabled,
+    notifyOnChangeProps: isFocused ? undefined : [],
     placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
+    structuralSharing: options.hasStructuralSharing ?? false,
     gcTime: options.isDiscardedOnUnmount ? 0 : undefined,
   });
 }

@@ -13,10 +13,10 @@ import type { RouteSummary } from '@/domain/briefing/routeSummary';
 import { describeRoute } from '@/domain/route/describeRoute';
 import type { Route } from '@/domain/route/route';
 import { getRouteStatus, type RouteBadge, type RouteStatus } from '@/domain/route/routeStatus';
+import type { Timestamp } from '@/domain/time/time';
 import { useRefreshProgress } from '@/hooks/refresh/useRefreshProgress';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useNow } from '@/hooks/useNow';
 
 import { ROUTE_APPEARANCES } from './routeAppearance';
 
@@ -60,18 +60,19 @@ function CardLine({ trailing, children }: PropsWithChildren<{ trailing: ReactNod
   );
 }
 
-interface RouteCardProps {
+export interface RouteCardProps {
   summary: RouteSummary;
+  now: Timestamp;
   isDragged: boolean;
   onDragStart(): void;
-  onOpenMenu(): void;
+  onOpenMenu(routeId: string): void;
 }
 
-export function RouteCard({ summary, isDragged, onDragStart, onOpenMenu }: RouteCardProps): ReactNode {
+export function RouteCard({ summary, now, isDragged, onDragStart, onOpenMenu }: RouteCardProps): ReactNode {
   const navigation = useNavigation();
   const { route, locations } = summary;
   const status = getRouteStatus(summary, {
-    now: useNow(),
+    now,
     isOnline: useIsOnline(),
     progress: useRefreshProgress(locations),
   });
@@ -128,7 +129,7 @@ export function RouteCard({ summary, isDragged, onDragStart, onOpenMenu }: Route
           variant="plain"
           tone="secondary"
           accessibilityLabel={`Options for ${route.name}`}
-          onPress={onOpenMenu}
+          onPress={() => onOpenMenu(route.id)}
         />
       </View>
     </View>

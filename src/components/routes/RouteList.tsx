@@ -1,5 +1,5 @@
 import { uniqBy } from 'es-toolkit';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import { RefreshControl } from 'react-native-gesture-handler';
@@ -8,14 +8,13 @@ import { BriefingStatus } from '@/components/briefing/BriefingStatus';
 import { SourceNote } from '@/components/briefing/SourceNote';
 import { playHaptic } from '@/components/ui/haptics';
 import { useListPadding } from '@/components/ui/Screen';
-import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import { useTheme } from '@/contexts/theme';
 import type { RouteSummary } from '@/domain/briefing/routeSummary';
 import { useRefresh } from '@/hooks/refresh/useRefresh';
-import { useDeleteRoute } from '@/hooks/routes/useDeleteRoute';
 import { useRouteOrder } from '@/hooks/routes/useRouteOrder';
+import { useNow } from '@/hooks/useNow';
 
-import { RouteCard } from './RouteCard';
+import { RouteListRow } from './RouteListRow';
 import { RouteOptionsSheet } from './RouteOptionsSheet';
 
 /** Exceeds the distance at which scrolling, pulling and swiping begin, so the drag gesture yields to them. */
@@ -40,15 +39,16 @@ function OverallStatus({ summaries }: { summaries: RouteSummary[] }): ReactNode 
 
 export function RouteList({ summaries }: { summaries: RouteSummary[] }): ReactNode {
   const { colors } = useTheme();
+  const now = useNow();
   const listPadding = useListPadding();
   const { refreshRoutes } = useRefresh();
-  const deleteRoute = useDeleteRoute();
   const { orderedSummaries, moveRoute } = useRouteOrder(summaries);
   const [isDragging, setIsDragging] = useState(false);
   // The route stays selected after the menu closes, because iOS runs the action once the sheet is dismissed.
   const [menu, setMenu] = useState({ routeId: '', isVisible: false });
   const menuIndex = orderedSummaries.findIndex(({ route }) => route.id === menu.routeId);
   const menuRoute = orderedSummaries[menuIndex]?.route;
+  const openMenu = useCallback((routeId: string) => setMenu({ routeId, isVisible: true }), []);
 
   function finishMove(fromIndex: number, toIndex: number): void {
     setIsDragging(false);
@@ -58,22 +58,14 @@ export function RouteList({ summaries }: { summaries: RouteSummary[] }): ReactNo
   }
 
   function renderRoute({ item: summary, drag, isActive }: RenderItemParams<RouteSummary>): ReactNode {
-    const { route } = summary;
     return (
-      <View className="pb-3">
-        <SwipeToDelete
-          label="Delete"
-          accessibilityLabel={`Delete ${route.name}`}
-          onDelete={() => void deleteRoute(route)}
-        >
-          <RouteCard
-            summary={summary}
-            isDragged={isActive}
-            onDragStart={drag}
-            onOpenMenu={() => setMenu({ routeId: route.id, isVisible: true })}
-          />
-        </SwipeToDelete>
-      </View>
+      <RouteListRow
+        summary={summary}
+        now={now}
+        isDragged={isActive}
+        onDragStart={drag}
+        onOpenMenu={openMenu}
+      />
     );
   }
 

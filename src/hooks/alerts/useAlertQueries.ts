@@ -20,6 +20,7 @@ export function useAlertOverview(): UseQueryResult<RuleOverview[]> {
     queryKey: ['alertOverview'],
     topics: ['alerts', 'notams', 'airports'],
     loadData: loadAlertOverview,
+    hasStructuralSharing: true,
     isDiscardedOnUnmount: true,
   });
 }

@@ -1,13 +1,16 @@
+import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/services';
 import { hasAccess, type StoredEntitlement } from '@/domain/billing/access';
-import { useNow } from '@/hooks/useNow';
 
 export function useEntitlement(): StoredEntitlement {
   return useStore(useServices().entitlementStore);
 }
 
+/** A tick of the clock re-renders the caller only when it ends the access. */
 export function useHasAccess(): boolean {
-  return hasAccess(useEntitlement(), useNow());
+  const { clock } = useServices();
+  const entitlement = useEntitlement();
+  return useSyncExternalStore(clock.addTickListener, () => hasAccess(entitlement, clock.getNow()));
 }

@@ -9,6 +9,7 @@ export function useBookmarks(): UseQueryResult<Bookmark[]> {
     queryKey: ['bookmarks'],
     topics: ['bookmarks', 'notams', 'airports'],
     loadData: loadBookmarks,
+    hasStructuralSharing: true,
     isDiscardedOnUnmount: true,
   });
 }

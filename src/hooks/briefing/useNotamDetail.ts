@@ -10,6 +10,7 @@ export function useNotamDetail(key: string): UseQueryResult<NotamDetail | null> 
     queryKey: ['notamDetail', key],
     topics: ['notams', 'airports'],
     loadData: (context) => loadNotamDetail(context, key),
+    hasStructuralSharing: true,
     isDiscardedOnUnmount: true,
   });
 }

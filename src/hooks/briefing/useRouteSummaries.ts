@@ -14,5 +14,6 @@ export function useRouteSummaries(): UseQueryResult<RouteSummary[]> {
     topics: ['routes', 'notams'],
     loadData: loadStoredSummaries,
     selectData: useCallback((summaries: StoredSummaries) => addClosureCounts(summaries, now), [now]),
+    hasStructuralSharing: true,
   });
 }

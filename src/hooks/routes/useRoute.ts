@@ -10,6 +10,7 @@ export function useRoute(routeId: string): UseQueryResult<Route | null> {
     queryKey: ['route', routeId],
     topics: ['routes'],
     loadData: ({ database }) => database.read((orm) => getRoute(orm, routeId)),
+    hasStructuralSharing: true,
     isDiscardedOnUnmount: true,
   });
 }
