@@ -30,6 +30,8 @@ import { useNotificationLinks } from './useNotificationLinks';
 
 const Stack = createNativeStackNavigator<ScreenParams>();
 
+/** From iOS 26 a swipe to the right anywhere goes back, which competes with the map and with swipeable rows. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 /** A contained modal stays inside the root view on iOS, so toasts appear above it. */
 const SHEET_OPTIONS = { presentation: 'containedTransparentModal', animation: 'fade' } as const;
 
@@ -55,7 +57,7 @@ export function RootNavigator(): ReactNode {
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {hasAccess ? (
           <>
             <Stack.Screen name="Routes" component={RoutesScreen} />
@@ -64,11 +66,7 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="Changes" component={ChangesScreen} />
             <Stack.Screen name="Lookup" component={LookupScreen} />
             <Stack.Screen name="NotamDetail" component={NotamDetailScreen} />
-            <Stack.Screen
-              name="Map"
-              component={MapScreen}
-              options={{ animation: 'fade', fullScreenGestureEnabled: false }}
-            />
+            <Stack.Screen name="Map" component={MapScreen} options={{ animation: 'fade' }} />
             <Stack.Screen name="DrawArea" component={DrawAreaScreen} options={{ gestureEnabled: false }} />
             <Stack.Screen name="Bookmarks" component={BookmarksScreen} />
             <Stack.Screen name="Alerts" component={AlertsScreen} />
