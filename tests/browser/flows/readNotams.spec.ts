@@ -1,6 +1,5 @@
 import { expect } from '@playwright/test';
 
-import { MS_PER_MINUTE } from '@/domain/time/time';
 import { clickButton, test } from '@tests/browser/fixtures';
 import {
   clickOption,
@@ -45,7 +44,9 @@ test('keeps NOTAMs, a filter and a bookmark across a reload without a connection
   });
 });
 
-test('lists every NOTAM again when the clock ticks just as a search is closed', async ({ page }) => {
+test('lists every NOTAM again when the colour scheme changes just as a search is closed', async ({
+  page,
+}) => {
   await startWithSampleRoute(page);
   await openSampleRoute(page);
   await clickOption(page, 'radio', 'Compact');
@@ -54,7 +55,8 @@ test('lists every NOTAM again when the clock ticks just as a search is closed', 
   await expect(page.getByText(/^No matches at/)).toBeVisible();
 
   await clickButton(page, 'Close search');
-  await page.evaluate((durationMs) => clearwayDev.clock.advanceBy(durationMs), MS_PER_MINUTE);
+  // A synchronous update, which interrupts any concurrent render of the list.
+  await page.emulateMedia({ colorScheme: 'light' });
 
   await expect(getNotamRows(page).nth(5)).toBeVisible();
 });
