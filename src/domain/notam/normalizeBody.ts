@@ -1,10 +1,11 @@
 import type { NotamRecord } from './notamRecord';
 import { isUsNotice } from './usNotice';
 
-const REPEATED_WHITESPACE = /\s\s+/g;
+/** Anything but a single space. Examples: two spaces, a line feed, a tab, a no-break space. */
+const IRREGULAR_WHITESPACE = /\s\s+|[^\S ]/g;
 
 function joinLines(text: string): string {
-  return text.replace(REPEATED_WHITESPACE, ' ').replaceAll('\n', ' ');
+  return text.replace(IRREGULAR_WHITESPACE, ' ');
 }
 
 /**

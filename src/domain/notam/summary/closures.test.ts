@@ -130,3 +130,7 @@ it.each([
     { summary, severity: 'critical', isTrigger: true, isChecklist: false },
   );
 });
+
+it.each(['RWY\t09/27\tCLSD', 'RWY&nbsp;09/27&nbsp;CLSD'])('finds the closure in %j', (text) => {
+  expect(decodeText(text).closedRunways).toEqual(['09/27']);
+});
