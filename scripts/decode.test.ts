@@ -37,6 +37,12 @@ it('prints one line for each input line, in order, also for one that is not JSON
   ]);
 });
 
+it('warns about a line that is not JSON', () => {
+  const { stderr } = runDecode('comment.jsonl', `# Comment\n${buildLine('TWY A CLSD')}`);
+
+  expect(stderr).toBe('Not JSON, so printed undecoded: # Comment\n');
+});
+
 it('reads a file with a byte order mark', () => {
   expect(readSummaries(runDecode('bom.jsonl', `\uFEFF${buildLine('TWY A CLSD')}`))).toEqual([
     'Taxiway A closed',
