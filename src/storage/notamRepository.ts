@@ -3,6 +3,7 @@ import { chunk } from 'es-toolkit';
 
 import type { Notam } from '@/domain/notam/notam';
 import type { NotamRecord } from '@/domain/notam/notamRecord';
+import { mapInSlices } from '@/domain/refresh/mapInSlices';
 import type { NotamState, StoredHeader } from '@/domain/refresh/reconcileNotams';
 import type { Timestamp } from '@/domain/time/time';
 
@@ -44,7 +45,9 @@ export async function getStoredRows(orm: Orm, location: string): Promise<StoredR
       'firstSeenAt', ${notams.firstSeenAt}
     ), ${notams.recordJson}
     FROM ${notams} WHERE ${notams.location} = ${location}`);
-  return rows.map(([headerJson, recordJson]) => Object.assign(JSON.parse(headerJson), { recordJson }));
+  return mapInSlices(rows, ([headerJson, recordJson]) =>
+    Object.assign(JSON.parse(headerJson), { recordJson }),
+  );
 }
 
 export async function getStoredRecords(orm: Orm, location: string): Promise<StoredRecord[]> {

@@ -1,6 +1,8 @@
 import { getNotamKey } from '@/domain/notam/notamKey';
 import type { NotamRecord } from '@/domain/notam/notamRecord';
 
+import { mapInSlices } from './mapInSlices';
+
 interface SerializedRecord {
   key: string;
   recordJson: string;
@@ -25,17 +27,20 @@ function findUnusedKey(key: string, usedKeys: ReadonlySet<string>): string {
 }
 
 /** Compares the `records` of a response with the stored rows of `location`. Identical records count once. */
-export function matchRecords<Stored extends SerializedRecord>(
+export async function matchRecords<Stored extends SerializedRecord>(
   records: readonly NotamRecord[],
   storedRows: readonly Stored[],
   location: string,
-): RecordMatch<Stored> {
+): Promise<RecordMatch<Stored>> {
   const storedRowsByJson = new Map(storedRows.map((row) => [row.recordJson, row]));
+  const comparisons = await mapInSlices(records, (record) => {
+    const recordJson = JSON.stringify(record);
+    return { record, recordJson, row: storedRowsByJson.get(recordJson) };
+  });
+
   const unchangedRowsByKey = new Map<string, Stored>();
   const changedRecordsByJson = new Map<string, NotamRecord>();
-  for (const record of records) {
-    const recordJson = JSON.stringify(record);
-    const row = storedRowsByJson.get(recordJson);
+  for (const { record, recordJson, row } of comparisons) {
     // A record decodes differently once its cancellation date has passed.
     if (row && record.cancellationDate === undefined) unchangedRowsByKey.set(row.key, row);
     else changedRecordsByJson.set(recordJson, record);

@@ -24,7 +24,7 @@ export function saveResponse(context: ServiceContext, response: LocationResponse
 
   return refreshStore.cacheMutex.runExclusive(async () => {
     const storedHeaders = await database.read((orm) => getStoredRows(orm, location));
-    const { unchangedRows, changedRecords } = matchRecords(records, storedHeaders, location);
+    const { unchangedRows, changedRecords } = await matchRecords(records, storedHeaders, location);
     const decodedRecords = await decodeRecords(
       changedRecords.map((changedRecord) => ({ ...changedRecord, fetchedAt })),
       { location, airportPosition },
