@@ -1,4 +1,4 @@
-import { range, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 
 import type { Fir } from '@/domain/airport/airport';
 import type { Position } from '@/domain/geo/sphere';
@@ -24,16 +24,23 @@ const MIN_ZOOM_FOR_ALL_FIRS = 3.5;
 
 /** A boundary's edges are straight in longitude and latitude, which is a curve in the Mercator projection. */
 function densifyRing(coordinates: number[][]): Position[] {
-  return coordinates.flatMap(([lon = 0, lat = 0], index) => {
-    const [previousLon = lon, previousLat = lat] = coordinates[index - 1] ?? [];
-    const lengthDegrees = Math.max(Math.abs(lon - previousLon), Math.abs(lat - previousLat));
-    const stepCount = Math.ceil(lengthDegrees / MAX_EDGE_DEGREES);
-    if (stepCount <= 1) return { lat, lon };
-    return range(1, stepCount + 1).map((step) => ({
-      lat: previousLat + ((lat - previousLat) * step) / stepCount,
-      lon: previousLon + ((lon - previousLon) * step) / stepCount,
-    }));
-  });
+  const positions: Position[] = [];
+  for (const coordinate of coordinates) {
+    // Without a JIT, destructuring allocates an iterator for each vertex.
+    const end = { lat: coordinate[1] ?? 0, lon: coordinate[0] ?? 0 };
+    const start = positions.at(-1) ?? end;
+    const latDelta = end.lat - start.lat;
+    const lonDelta = end.lon - start.lon;
+    const stepCount = Math.ceil(Math.max(Math.abs(latDelta), Math.abs(lonDelta)) / MAX_EDGE_DEGREES);
+    for (let step = 1; step < stepCount; step++) {
+      positions.push({
+        lat: start.lat + (latDelta * step) / stepCount,
+        lon: start.lon + (lonDelta * step) / stepCount,
+      });
+    }
+    positions.push(end);
+  }
+  return positions;
 }
 
 function isOnWorldEdge({ lat, lon }: Position): boolean {

@@ -1,12 +1,12 @@
 import { deburr } from 'es-toolkit';
 
-const NON_ASCII = /[\u0080-\uffff]/;
+const NON_ASCII_RUNS = /[\u0080-\uffff]+/g;
 const APOSTROPHES = /['’ʻ`]/g;
 const SEPARATORS = /[^\p{L}\p{N}]+/gu;
 
-/** Skips `deburr` for ASCII text: it iterates over every character, which is slow without a JIT. */
+/** Passes only non-ASCII runs to `deburr`, whose loop over each character is slow without a JIT. */
 export function removeAccents(text: string): string {
-  return NON_ASCII.test(text) ? deburr(text) : text;
+  return text.replace(NON_ASCII_RUNS, deburr);
 }
 
 /** Removes case, accents and punctuation: ` Zürich-Kloten ` becomes `zurich kloten`. */
