@@ -1,8 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/contexts/services';
 import { MS_PER_MINUTE, type Timestamp } from '@/domain/time/time';
+
+import { useIsScreenVisible } from './useIsScreenVisible';
 
 function isSameMinute(first: Timestamp, second: Timestamp): boolean {
   return Math.floor(first / MS_PER_MINUTE) === Math.floor(second / MS_PER_MINUTE);
@@ -21,7 +22,7 @@ export function useClockTime({ isPaused = false } = {}): Timestamp {
   return now;
 }
 
-/** The current time for a screen. A covered screen ignores the clock until it has the focus again. */
+/** The current time for a screen. A covered screen ignores the clock until it is visible again. */
 export function useNow(): Timestamp {
-  return useClockTime({ isPaused: !useIsFocused() });
+  return useClockTime({ isPaused: !useIsScreenVisible() });
 }

@@ -1,9 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useServices } from '@/contexts/services';
 import type { ServiceContext } from '@/services/serviceContext';
 import type { Topic } from '@/storage/database';
+
+import { useIsScreenVisible } from './useIsScreenVisible';
 
 interface StoredQueryOptions<Data, Selected> {
   queryKey: QueryKey;
@@ -21,20 +22,20 @@ interface StoredQueryOptions<Data, Selected> {
   isDiscardedOnUnmount?: boolean;
 }
 
-/** A covered screen neither reads nor renders. It catches up with all writes when it has the focus again. */
+/** A covered screen neither reads nor renders. It catches up with all writes when it is visible again. */
 export function useStoredQuery<Data, Selected = Data>(
   options: StoredQueryOptions<Data, Selected>,
 ): UseQueryResult<Selected> {
   const context = useServices();
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   return useQuery({
     queryKey: options.queryKey,
     queryFn: () => options.loadData(context),
     meta: { topics: options.topics },
     select: options.selectData,
     // `subscribed: false` would let the cache discard the data, and a list would lose its scroll position.
-    enabled: isFocused && options.isEnabled,
-    notifyOnChangeProps: isFocused ? undefined : [],
+    enabled: isVisible && options.isEnabled,
+    notifyOnChangeProps: isVisible ? undefined : [],
     placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
     structuralSharing: options.hasStructuralSharing ?? false,
     gcTime: options.isDiscardedOnUnmount ? 0 : undefined,

@@ -49,13 +49,22 @@ it('lists a closure that arrived while a detail screen covered the list', async 
   expect(await screen.findByRole('button', { name: getRowName(RUNWAY_RECORD) })).toBeOnTheScreen();
 });
 
-it('lists a closure that the filter sheet read while it covered the list', async () => {
+it('lists a closure that arrived while the map covered the list', async () => {
   const { context } = await renderOpenRoute([TAXIWAY_RECORD]);
-  await pressControl('Filters');
+  await pressControl('Map', 'radio');
   await publishClosure(context);
-  await screen.findByRole('button', { name: /2 NOTAMs/ });
 
-  await pressControl('Close sheet');
+  await pressControl('Back');
 
   expect(await screen.findByRole('button', { name: getRowName(RUNWAY_RECORD) })).toBeOnTheScreen();
+});
+
+it('keeps the list up to date below a sheet', async () => {
+  const { context } = await renderOpenRoute([TAXIWAY_RECORD]);
+  await pressControl('Filters');
+
+  await publishClosure(context);
+
+  const row = await screen.findByLabelText(getRowName(RUNWAY_RECORD), { includeHiddenElements: true });
+  expect(row).toBeOnTheScreen();
 });
