@@ -4,12 +4,20 @@ import { View } from 'react-native';
 
 import { Badge, type BadgeProps } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Touchable } from '@/components/ui/Touchable';
 import { SHADOWS } from '@/constants/tokens';
-import { describeGroupCount, describeGroupTitle, describeGroupWarning } from '@/domain/list/groupLabels';
+import {
+  describeGroupCount,
+  describeGroupTitle,
+  describeGroupWarning,
+  splitGroupTitle,
+} from '@/domain/list/groupLabels';
 import type { RowGroup } from '@/domain/list/rowGroups';
 import type { Timestamp } from '@/domain/time/time';
+
+import { getColorSeverity } from './notamAppearance';
 
 interface GroupHeaderProps {
   group: RowGroup;
@@ -18,13 +26,16 @@ interface GroupHeaderProps {
   isSticky: boolean;
   now: Timestamp;
   onPress(): void;
+  onScrollToTop(): void;
 }
 
-/** A collapsed group reports the critical and new NOTAMs in it. */
+/** A collapsed group reports its new NOTAMs, and the critical ones that have not ended. */
 function getBadges({ group, isExpanded, now }: GroupHeaderProps): BadgeProps[] {
   const warning = describeGroupWarning(group, now);
   const collapsedItems = isExpanded ? [] : group.shownEntries.map(({ item }) => item);
-  const criticalCount = collapsedItems.filter(({ notam }) => notam.severity === 'critical').length;
+  const criticalCount = collapsedItems.filter(
+    ({ notam }) => getColorSeverity(notam, now) === 'critical',
+  ).length;
   const newCount = collapsedItems.filter(({ isNew }) => isNew).length;
   return compact<BadgeProps | false>([
     warning !== null && { label: warning, tone: 'caution', icon: 'warning' },
@@ -34,7 +45,7 @@ function getBadges({ group, isExpanded, now }: GroupHeaderProps): BadgeProps[] {
 }
 
 export function GroupHeader(props: GroupHeaderProps): ReactNode {
-  const { group, isExpanded, isSticky, onPress } = props;
+  const { group, isExpanded, isSticky, onPress, onScrollToTop } = props;
   const title = describeGroupTitle(group);
   const count = describeGroupCount(group);
   const badges = getBadges(props);
@@ -48,7 +59,7 @@ export function GroupHeader(props: GroupHeaderProps): ReactNode {
     >
       <View className="flex-row items-center gap-1.5">
         <View className="flex-1">
-          <SectionLabel title={title} detail={count} />
+          <SectionLabel {...splitGroupTitle(group)} detail={count} />
         </View>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} tone="secondary" />
       </View>
@@ -65,10 +76,16 @@ export function GroupHeader(props: GroupHeaderProps): ReactNode {
 
   return (
     <View
-      className="mx-2 -mt-px rounded-control border border-stroke bg-solid px-[11px]"
+      className="mx-2 -mt-px flex-row rounded-control border border-stroke bg-solid pl-[11px]"
       style={{ boxShadow: SHADOWS.floating }}
     >
-      {header}
+      <View className="flex-1 border-r border-stroke pr-2.5">{header}</View>
+      <IconButton
+        icon="arrow-up"
+        variant="plain"
+        accessibilityLabel="Go to the top"
+        onPress={onScrollToTop}
+      />
     </View>
   );
 }

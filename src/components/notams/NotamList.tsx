@@ -1,5 +1,12 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { type PropsWithChildren, type ReactElement, type ReactNode, useMemo, useRef } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useMemo,
+  useRef,
+} from 'react';
 import { RefreshControl, View } from 'react-native';
 
 import { BriefingStatus } from '@/components/briefing/BriefingStatus';
@@ -7,12 +14,14 @@ import { SourceNote } from '@/components/briefing/SourceNote';
 import { useListPadding } from '@/components/ui/Screen';
 import { useTheme } from '@/contexts/theme';
 import type { ListRow } from '@/domain/list/listRows';
+import { buildLocationIndex } from '@/domain/list/locationIndex';
 import { type ListSource, useListRows } from '@/hooks/notams/useListRows';
 import type { NotamSelection } from '@/hooks/notams/useNotamSelection';
 import { useRefresh } from '@/hooks/refresh/useRefresh';
 import { useSetting } from '@/hooks/useSettings';
 
 import { LayoutSwitch } from './LayoutSwitch';
+import { LocationIndex } from './LocationIndex';
 import { NotamListRow } from './NotamListRow';
 
 /** Keeping the first visible row in place could leave newly arrived or unhidden NOTAMs above the viewport. */
@@ -36,9 +45,16 @@ export function NotamList({ selection, onRefresh, children, ...source }: NotamLi
     [rows],
   );
 
+  const indexEntries = useMemo(() => buildLocationIndex(rows, source.now), [rows, source.now]);
+
+  const scrollToHeader = useCallback(async (index: number): Promise<void> => {
+    // One pixel further, so that rounding cannot leave the previous header as the sticky one.
+    await listRef.current?.scrollToIndex({ index, animated: false, viewOffset: 1 });
+  }, []);
+
   async function toggleStickyHeader(row: ListRow, index: number): Promise<void> {
     // Collapsing from the middle of a group would otherwise skip the start of the following groups.
-    await listRef.current?.scrollToIndex({ index, animated: false });
+    await scrollToHeader(index);
     toggleRow(row.key);
   }
 
@@ -52,6 +68,7 @@ export function NotamList({ selection, onRefresh, children, ...source }: NotamLi
         now={source.now}
         selection={selection}
         onToggle={() => (isSticky ? void toggleStickyHeader(row, index) : toggleRow(row.key))}
+        onScrollToTop={() => listRef.current?.scrollToTop({ animated: false })}
         onRetry={(location) => void refreshLocations([location])}
       />
     );
@@ -85,6 +102,7 @@ export function NotamList({ selection, onRefresh, children, ...source }: NotamLi
           <BriefingStatus locations={source.briefing.locations} onRetry={onRefresh} />
           <LayoutSwitch />
           {children}
+          <LocationIndex entries={indexEntries} onSelectRow={scrollToHeader} />
         </View>
       }
       ListFooterComponent={SourceNote}

@@ -11,6 +11,7 @@ import type { Timestamp } from '@/domain/time/time';
 import type { NotamSelection } from '@/hooks/notams/useNotamSelection';
 
 import { CompactNotamRow } from './CompactNotamRow';
+import { EmptyAirportsRow } from './EmptyAirportsRow';
 import { ExclusionsRow } from './ExclusionsRow';
 import { GroupHeader } from './GroupHeader';
 import { HiddenLocationsRow } from './HiddenLocationsRow';
@@ -26,6 +27,7 @@ interface NotamListRowProps {
   now: Timestamp;
   selection?: NotamSelection;
   onToggle(): void;
+  onScrollToTop(): void;
   onRetry(location: LocationId): void;
 }
 
@@ -55,6 +57,7 @@ export function NotamListRow(props: NotamListRowProps): ReactNode {
           isSticky={isSticky}
           now={now}
           onPress={onToggle}
+          onScrollToTop={props.onScrollToTop}
         />
       );
     case 'notam':
@@ -85,6 +88,8 @@ export function NotamListRow(props: NotamListRowProps): ReactNode {
           <Banner tone="secondary" icon="copy-outline" message={describeEmptyResult(row.location)} />
         </View>
       );
+    case 'emptyAirports':
+      return <EmptyAirportsRow locations={row.locations} />;
     case 'hiddenLocations':
       return <HiddenLocationsRow sections={row.sections} />;
   }

@@ -64,7 +64,6 @@ export function RouteControls({
           count={criterionCount || undefined}
           onPress={() => navigation.navigate('Filters', { routeId })}
         />
-        <FlightChip route={route} now={now} />
         <Touchable
           accessibilityLabel={isSearchOpen ? 'Close search' : 'Search NOTAMs'}
           hitSlop={3}
@@ -73,6 +72,7 @@ export function RouteControls({
         >
           <Icon name="search" size={17} tone={isSearchOpen ? 'accent' : 'primary'} />
         </Touchable>
+        <FlightChip route={route} now={now} />
       </ChipGroup>
       {isSearchOpen && <NotamSearchField autoFocus value={query} onChangeText={onChangeQuery} />}
       {route.flight && !getApplicableFlight(route, now) && (

@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
 
-import { formatLocationTitle } from '@/domain/airport/names';
+import { formatLocationTitle, getShortName } from '@/domain/airport/names';
 import type { LocationRole } from '@/domain/briefing/briefing';
 import { getLocationStatus } from '@/domain/location/locationStatus';
 import { formatInteger } from '@/domain/text/formatCount';
@@ -21,6 +21,15 @@ export function describeGroupTitle({ heading }: Pick<RowGroup, 'heading'>): stri
   return compact([formatLocationTitle(heading), ROLE_LABELS[heading.role]]).join(' · ');
 }
 
+/** The two parts of a header on screen, where only `name` can be shortened. Example: `LSZH · Arrival`, `Zurich`. */
+export function splitGroupTitle({ heading }: RowGroup): { title: string; name?: string } {
+  if (typeof heading === 'string') return { title: heading };
+  return {
+    title: compact([heading.code, ROLE_LABELS[heading.role]]).join(' · '),
+    name: heading.name === heading.code ? undefined : getShortName(heading),
+  };
+}
+
 /** Examples: `58`, `3 of 58`. Undefined for an empty group, where `0` could be mistaken for "no NOTAMs". */
 export function describeGroupCount({
   shownEntries,
@@ -28,7 +37,7 @@ export function describeGroupCount({
   totalCount,
 }: RowGroup): string | undefined {
   if (totalCount === 0) return undefined;
-  const entryCount = shownEntries.length + excludedEntries.length;
+  const entryCount = shownEntries.length > 0 ? shownEntries.length : excludedEntries.length;
   const total = formatInteger(totalCount);
   return entryCount === totalCount ? total : `${formatInteger(entryCount)} of ${total}`;
 }

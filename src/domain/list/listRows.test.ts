@@ -1,4 +1,4 @@
-import type { BriefingItem } from '@/domain/briefing/briefing';
+import type { BriefingItem, BriefingLocation } from '@/domain/briefing/briefing';
 import {
   addHoursToNow,
   buildBriefingItem,
@@ -13,6 +13,9 @@ import { buildSections, type SectionOptions } from './sections';
 
 const HEATHROW = buildBriefingLocation({ code: 'EGLL' });
 const ZURICH = buildBriefingLocation({ code: 'LSZH' });
+const NEARBY_AIRPORTS = ['EGLD', 'EGLM', 'EGTF'].map((code) =>
+  buildBriefingLocation({ code, role: 'nearby' }),
+);
 const EARLIER = buildBriefingItem({ notamId: 'EARLIER' }, { location: ZURICH });
 const TODAY = buildBriefingItem(
   { notamId: 'TODAY', effectiveStart: addHoursToNow(1) },
@@ -82,6 +85,24 @@ describe('buildListRows', () => {
     const location = { ...ZURICH, mergedNotamCount: 2 };
 
     expect(listRows([EARLIER], {}, [location])).toEqual(['header:LSZH', 'EARLIER', 'mergedNotice:LSZH']);
+  });
+
+  it('combines nearby airports without NOTAMs in one row', () => {
+    expect(listRows([TODAY], {}, [HEATHROW, ...NEARBY_AIRPORTS])).toEqual([
+      'header:EGLL',
+      'TODAY',
+      'emptyAirports',
+    ]);
+  });
+
+  it.each<[string, Partial<BriefingLocation>]>([
+    ['failed', { role: 'nearby', failure: 'timeout' }],
+    ['has never loaded', { role: 'nearby', fetchedAt: null }],
+    ['is the arrival', { role: 'arrival' }],
+  ])('does not combine an empty airport that %s', (_description, fields) => {
+    const rows = listRows([], {}, [{ ...ZURICH, ...fields }, ...NEARBY_AIRPORTS]);
+
+    expect(rows).toEqual(['header:LSZH', 'locationNotice:LSZH', 'emptyAirports']);
   });
 
   it('collapses a checklist without a flight', () => {

@@ -1,3 +1,5 @@
+import { difference } from 'es-toolkit';
+
 import type { BriefingLocation } from '@/domain/briefing/briefing';
 
 import { buildRowGroups, type RowGroup, type RowGroupOptions } from './rowGroups';
@@ -15,6 +17,7 @@ export type ListRow = { key: string } & (
   | { type: 'exclusions'; group: RowGroup; isExpanded: boolean; position: RowPosition }
   | { type: 'locationNotice'; location: BriefingLocation }
   | { type: 'mergedNotice'; location: BriefingLocation }
+  | { type: 'emptyAirports'; locations: BriefingLocation[] }
   | { type: 'hiddenLocations'; sections: LocationSection[] }
 );
 
@@ -22,6 +25,9 @@ export interface ListRowOptions extends RowGroupOptions {
   /** Rows that the user toggled. A header starts expanded, and an exclusions row starts collapsed. */
   toggledRowKeys: readonly string[];
 }
+
+/** A radius can hold dozens of airfields without NOTAMs, whose notices would bury the others. */
+const MIN_COMBINED_AIRPORT_COUNT = 3;
 
 function createNotamRow(entry: ListEntry, position: RowPosition): ListRow {
   const { notam, location } = entry.item;
@@ -67,16 +73,36 @@ function isWhollyHidden({ shownEntries, excludedEntries, hiddenCount }: Location
   return hiddenCount > 0 && shownEntries.length + excludedEntries.length === 0;
 }
 
-/** The rows of a virtualized list. Locations whose items are all hidden share the last row. */
+/** A location that failed or has never loaded keeps its own header and notice. */
+function isEmptyNearbyAirport({
+  location,
+  shownEntries,
+  excludedEntries,
+  hiddenCount,
+}: LocationSection): boolean {
+  const { role, fetchedAt, failure, mergedNotamCount } = location;
+  const itemCount = shownEntries.length + excludedEntries.length + hiddenCount + mergedNotamCount;
+  return role === 'nearby' && fetchedAt !== null && failure === null && itemCount === 0;
+}
+
+/** The rows of a virtualized list. Empty nearby airports share a row at the end, as do wholly hidden locations. */
 export function buildListRows(sections: LocationSection[], options: ListRowOptions): ListRow[] {
-  const rows = buildRowGroups(sections, options).flatMap((group): ListRow[] => {
+  const emptySections = sections.filter(isEmptyNearbyAirport);
+  const combinedSections = emptySections.length >= MIN_COMBINED_AIRPORT_COUNT ? emptySections : [];
+  const rows = buildRowGroups(difference(sections, combinedSections), options).flatMap((group): ListRow[] => {
     const key = `header:${group.key}`;
     const isExpanded = !options.toggledRowKeys.includes(key);
     const bodyRows = isExpanded ? buildBodyRows(group, options.toggledRowKeys) : [];
     return [{ type: 'header', key, group, isExpanded }, ...bodyRows];
   });
 
+  if (combinedSections.length > 0) {
+    const locations = combinedSections.map(({ location }) => location);
+    rows.push({ type: 'emptyAirports', key: 'emptyAirports', locations });
+  }
   const hiddenSections = sections.filter(isWhollyHidden);
-  if (hiddenSections.length === 0) return rows;
-  return [...rows, { type: 'hiddenLocations', key: 'hiddenLocations', sections: hiddenSections }];
+  if (hiddenSections.length > 0) {
+    rows.push({ type: 'hiddenLocations', key: 'hiddenLocations', sections: hiddenSections });
+  }
+  return rows;
 }
