@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { getBodyText, getOriginalText, splitIntoBlocks, wrapQLine } from '@/domain/list/displayText';
+import { joinWrappedLines } from '@/domain/list/joinWrappedLines';
 import type { Notam } from '@/domain/notam/notam';
 import { convertToPlainLanguage } from '@/domain/notam/plainLanguage';
 
@@ -20,7 +21,9 @@ export function MessageCard({ notam }: { notam: Notam }): ReactNode {
   const blocks = useMemo(
     () =>
       splitIntoBlocks(
-        isOriginal ? wrapQLine(getOriginalText(notam)) : convertToPlainLanguage(getBodyText(notam)),
+        isOriginal
+          ? wrapQLine(getOriginalText(notam))
+          : convertToPlainLanguage(joinWrappedLines(getBodyText(notam))),
       ),
     [isOriginal, notam],
   );
