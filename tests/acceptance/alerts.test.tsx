@@ -46,6 +46,13 @@ async function submitHeathrowAlert(): Promise<void> {
   await submitForm('Save alert');
 }
 
+it('identifies an upcoming NOTAM by its number', async () => {
+  const record = buildClosureRecord(3);
+  await openAlerts(await createContextWithRule([record]));
+
+  expect(await screen.findByText(`EGLL ${record.number} · today 12:00Z`)).toBeOnTheScreen();
+});
+
 it('turns background refresh on from the Alerts screen', async () => {
   const context = await createContextWithRule();
   await openAlerts(context);

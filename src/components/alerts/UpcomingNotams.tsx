@@ -13,6 +13,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { formatUpcomingTime } from '@/domain/alert/alertOverview';
 import { SEVERITY_LABELS } from '@/domain/list/labels';
 import type { Notam } from '@/domain/notam/notam';
+import { formatNotamTitle } from '@/domain/share/notamText';
 import { formatCount } from '@/domain/text/formatCount';
 import type { Timestamp } from '@/domain/time/time';
 
@@ -20,7 +21,7 @@ const PAGE_SIZE = 15;
 
 function UpcomingRow({ notam, now }: { notam: Notam; now: Timestamp }): ReactNode {
   const navigation = useNavigation();
-  const subtitle = `${notam.location} · starts ${formatUpcomingTime(notam.effectiveStart, now)}`;
+  const subtitle = `${formatNotamTitle(notam)} · ${formatUpcomingTime(notam.effectiveStart, now)}`;
   return (
     <Touchable
       accessibilityLabel={`${notam.summary}, ${SEVERITY_LABELS[notam.severity]}, ${subtitle}`}
