@@ -41,7 +41,6 @@ export function MapListSheet({ name, entries, now, footer, onClose }: MapListShe
       <SheetPanel title={title} subtitle={subtitle} footer={footer} onClose={onClose} isFullHeight>
         <FlashList
           data={entries}
-          keyExtractor={({ item }) => item.notam.key}
           contentContainerStyle={listPadding}
           renderItem={({ item: entry }) => (
             <View className="pt-2.5">
