@@ -69,8 +69,10 @@ describe.each(Object.entries(COLORS))('the %s scheme', (_, colors) => {
     expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
 
-  it('keeps inverse text readable on buttons', () => {
-    const contrasts = [colors.brand, ...GRADIENTS.button].map((fill) => getContrast(colors.inverse, [fill]));
+  it('keeps inverse text readable on buttons and toasts', () => {
+    const contrasts = [colors.brand, colors.toast, ...GRADIENTS.button].map((fill) =>
+      getContrast(colors.inverse, [fill]),
+    );
 
     expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });

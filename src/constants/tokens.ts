@@ -7,6 +7,8 @@ const DARK_COLORS = {
   solid: '#15151f',
   /** The tint of floating controls. It is nearly opaque because Android draws no blur behind it. */
   glass: 'rgba(21, 21, 31, 0.9)',
+  /** Under `inverse` text. It differs from every surface that a toast can cover. */
+  toast: '#3b3558',
   stroke: 'rgba(255, 255, 255, 0.12)',
   track: 'rgba(255, 255, 255, 0.1)',
   switchTrack: '#4b5064',
@@ -35,6 +37,7 @@ const LIGHT_COLORS: Record<ColorName, string> = {
   surface: 'rgba(255, 255, 255, 0.85)',
   solid: '#fcfcff',
   glass: 'rgba(255, 255, 255, 0.93)',
+  toast: '#262143',
   stroke: 'rgba(15, 23, 42, 0.1)',
   track: 'rgba(15, 23, 42, 0.08)',
   switchTrack: '#a8b1c2',

@@ -55,5 +55,11 @@ export function BriefingStatus({ locations, onRetry, isSlim }: BriefingStatusPro
   ) : (
     warning && renderWarning(warning)
   );
-  return content && isSlim ? <Glass borderRadius={RADII.control}>{content}</Glass> : content;
+  return content && isSlim ? (
+    <Glass borderRadius={RADII.control} className="w-full max-w-md self-center">
+      {content}
+    </Glass>
+  ) : (
+    content
+  );
 }

@@ -6,8 +6,7 @@ import { FloatingBar } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII } from '@/constants/tokens';
-
-import { useIsNarrow } from './useIsNarrow';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 export interface PillAction {
   label: string;

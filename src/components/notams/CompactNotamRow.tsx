@@ -5,12 +5,12 @@ import { Text } from '@/components/ui/Text';
 import { SEVERITY_COLORS } from '@/constants/tokens';
 import { getPreviewText } from '@/domain/list/displayText';
 import { SEVERITY_LABELS } from '@/domain/list/labels';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 import { MarkedText } from './MarkedText';
 import { getColorSeverity, getStatusBadge, SEVERITY_TONES } from './notamAppearance';
 import { DURING_FLIGHT_LABEL, type NotamCardProps } from './NotamCard';
 import { NotamTouchable } from './NotamTouchable';
-import { useIsNarrow } from './useIsNarrow';
 
 export const CompactNotamRow = memo(function CompactNotamRow(props: NotamCardProps): ReactNode {
   const { notam, now, isNew, isDuringFlight, note, isSelected, onToggleSelection } = props;

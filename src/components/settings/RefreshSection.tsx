@@ -7,14 +7,20 @@ import { Section } from '@/components/ui/SectionLabel';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { REFRESH_INTERVALS_MINUTES } from '@/domain/settings/settings';
-import { formatShortUtcDateTime } from '@/domain/time/formatTime';
+import { formatDuration, formatShortUtcDateTime } from '@/domain/time/formatTime';
+import { MS_PER_MINUTE } from '@/domain/time/time';
 import { openSystemSettings } from '@/hooks/alerts/openSystemSettings';
 import { useNotificationPermission } from '@/hooks/alerts/useNotificationPermission';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useNow } from '@/hooks/useNow';
 import { useSaveSettings, useSetting } from '@/hooks/useSettings';
 import type { PermissionStatus } from '@/ports/notifier';
 
 const INTERVAL_SEGMENTS = REFRESH_INTERVALS_MINUTES.map((value) => ({ value, label: `${value} min` }));
+const NARROW_INTERVAL_SEGMENTS = REFRESH_INTERVALS_MINUTES.map((value) => ({
+  value,
+  label: formatDuration(value * MS_PER_MINUTE),
+}));
 
 const PERMISSION_BADGES: Record<PermissionStatus, BadgeProps> = {
   granted: { label: 'Allowed', tone: 'live' },
@@ -45,6 +51,7 @@ export function RefreshSection(): ReactNode {
   const lastRunAt = useSetting('lastBackgroundRunAt');
   const saveSettings = useSaveSettings();
   const now = useNow();
+  const isNarrow = useIsNarrow();
 
   return (
     <Section title="Refresh">
@@ -63,7 +70,7 @@ export function RefreshSection(): ReactNode {
             <View className="gap-2 pb-3.5">
               <SegmentedControl
                 accessibilityLabel="Refresh interval"
-                segments={INTERVAL_SEGMENTS}
+                segments={isNarrow ? NARROW_INTERVAL_SEGMENTS : INTERVAL_SEGMENTS}
                 value={refreshMinutes}
                 onChange={(value) => saveSettings({ refreshMinutes: value })}
               />

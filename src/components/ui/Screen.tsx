@@ -56,7 +56,10 @@ export function Footer({ children }: PropsWithChildren): ReactNode {
   if (isKeyboardVisible && height < MIN_WINDOW_HEIGHT_FOR_KEYBOARD_FOOTER) return null;
 
   return (
-    <View className="gap-2 px-5 pt-3" style={{ paddingBottom }}>
+    <View
+      className={`gap-2 border-stroke px-5 pt-3 ${children ? 'border-t' : 'border-t-0'}`}
+      style={{ paddingBottom }}
+    >
       {children}
     </View>
   );

@@ -10,6 +10,9 @@ const LEADING_BUTTONS = {
   close: { icon: 'close', accessibilityLabel: 'Close' },
 } as const;
 
+/** A longer title wraps between the header's buttons on a phone, so it is set smaller. */
+const MAX_REGULAR_TITLE_LENGTH = 20;
+
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -28,7 +31,11 @@ export function ScreenHeader(props: ScreenHeaderProps): ReactNode {
     <View className="flex-row items-center gap-3 px-5 pb-3 pt-2">
       {leading !== 'none' && <IconButton {...LEADING_BUTTONS[leading]} onPress={() => navigation.goBack()} />}
       <View className="flex-1">
-        <Text variant={titleVariant} role="heading" numberOfLines={2}>
+        <Text
+          variant={title.length > MAX_REGULAR_TITLE_LENGTH ? 'subheading' : titleVariant}
+          role="heading"
+          numberOfLines={2}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (

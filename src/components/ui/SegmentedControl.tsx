@@ -67,7 +67,7 @@ export function SegmentedControl<Value extends string | number>(
                 playHaptic('selection');
                 onChange(segment.value);
               }}
-              className={`shrink grow flex-row items-center justify-center gap-1.5 ${segment.icon ? 'min-h-11 px-5' : 'min-h-9 px-1'}`}
+              className={`shrink grow flex-row items-center justify-center gap-1.5 ${segment.icon ? 'min-h-11 px-4' : 'min-h-9 px-1'}`}
             >
               {segment.icon && <Icon name={segment.icon} size={18} tone={tone} />}
               <Text variant="control" tone={tone} numberOfLines={1} adjustsFontSizeToFit className="shrink">

@@ -4,6 +4,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 const VARIANT_CLASSES = {
   title: { font: 'font-heading text-[32px] tracking-[-1px]', lineHeight: 'leading-[38px]' },
   heading: { font: 'font-heading text-[22px] tracking-[-0.5px]', lineHeight: 'leading-[28px]' },
+  subheading: { font: 'font-heading text-[18px] tracking-[-0.5px]', lineHeight: 'leading-[22px]' },
   headline: { font: 'font-heading text-[16px]', lineHeight: 'leading-[21px]' },
   label: { font: 'font-label text-[15px]', lineHeight: 'leading-[20px]' },
   body: { font: 'font-body text-[15px]', lineHeight: 'leading-[22px]' },
@@ -39,7 +40,7 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', tone = 'primary', className = '', ...props }: TextProps): ReactNode {
-  const isTitle = variant === 'title' || variant === 'heading';
+  const isTitle = variant === 'title' || variant === 'heading' || variant === 'subheading';
   const { font, lineHeight } = VARIANT_CLASSES[variant];
   // A fixed line height does not shrink with the font, and iOS can then shrink the font to 4 points.
   const lineHeightClass = props.adjustsFontSizeToFit ? '' : lineHeight;

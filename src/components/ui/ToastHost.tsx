@@ -3,35 +3,38 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import Toast, { type ToastConfig, type ToastConfigParams, type ToastProps } from 'react-native-toast-message';
 
-import { RADII } from '@/constants/tokens';
+import { type GradientName, SHADOWS } from '@/constants/tokens';
 import { repeatLastToast, type ToastType } from '@/hooks/showToast';
 
-import { Glass } from './Glass';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
 import { useBottomMargin } from './Screen';
-import { Text, type Tone } from './Text';
+import { Text } from './Text';
+import { GradientTile } from './Tile';
 
 /** Keeps a toast above a footer button or a floating bar. */
 const BOTTOM_CLEARANCE = 72;
 
-const ICONS: Record<ToastType, { name: IconName; tone: Tone }> = {
-  success: { name: 'checkmark-circle', tone: 'live' },
-  info: { name: 'information-circle', tone: 'accent' },
-  error: { name: 'warning', tone: 'caution' },
+const TILES: Record<ToastType, { icon: IconName; gradient: GradientName }> = {
+  success: { icon: 'checkmark', gradient: 'violet' },
+  info: { icon: 'information-circle', gradient: 'blue' },
+  error: { icon: 'warning', gradient: 'caution' },
 };
 
 const TOAST_CONFIG: ToastConfig = mapValues(
-  ICONS,
-  (icon) =>
+  TILES,
+  (tile) =>
     function renderToast({ text1 }: ToastConfigParams<unknown>): ReactNode {
       return (
         <View className="w-full max-w-column px-5">
-          <Glass borderRadius={RADII.input} className="flex-row items-center gap-3 px-4 py-3.5">
-            <Icon {...icon} />
-            <Text variant="caption" className="flex-1">
+          <View
+            className="flex-row items-center gap-3 rounded-input bg-toast p-3"
+            style={{ boxShadow: SHADOWS.floating }}
+          >
+            <GradientTile {...tile} size={30} />
+            <Text variant="caption" tone="inverse" className="flex-1">
               {text1}
             </Text>
-          </Glass>
+          </View>
         </View>
       );
     },
