@@ -4,6 +4,17 @@
   scrollbar-width: none;
 }
 
+/* A sheet enters from below the screen, which must not make the document scrollable. */
+#root {
+  overflow: clip;
+}
+
+/* A covered screen keeps its layout on a phone. Without one, a virtualized list loses its scroll position. */
+div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 input {
   outline: none;
 }

@@ -1,5 +1,9 @@
 import type { Dialogs, ShareSheet } from '@/ports/device';
 
+/** The document's own margins apply only in print. */
+const PAGE_PREVIEW_STYLE =
+  '<style media="screen">body { max-width: 180mm; margin: auto; padding: 24px; }</style>';
+
 function createTextElement(tagName: 'h2' | 'p' | 'button', textContent: string): HTMLElement {
   return Object.assign(document.createElement(tagName), { textContent });
 }
@@ -37,6 +41,6 @@ export const browserShareSheet: ShareSheet = {
       await navigator.clipboard.writeText(message);
   },
   async sharePdf({ html }) {
-    window.open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
+    window.open(URL.createObjectURL(new Blob([html, PAGE_PREVIEW_STYLE], { type: 'text/html' })));
   },
 };
