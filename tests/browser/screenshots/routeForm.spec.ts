@@ -1,4 +1,5 @@
 import { captureScreen, clickButton, openApp, test } from '@tests/browser/fixtures';
+import { SAMPLE_ROUTE_NAME, startWithSampleRoute } from '@tests/browser/notamActions';
 import { chooseLocation, fillField, openRouteForm } from '@tests/browser/routeActions';
 
 const PARAMETERS = { now: '2027-03-01T09:00:00Z', panel: 'hidden' };
@@ -47,6 +48,32 @@ test('radius and list forms', async ({ page }) => {
   await clickButton(page, 'Add to list');
   await page.getByText('No airport found for QQQQ.').waitFor();
   await captureScreen(page, 'route-form-list', { isFullScreen: true });
+});
+
+test('form of a route that cannot be read', async ({ page }) => {
+  await startWithSampleRoute(page);
+  await clickButton(page, `Options for ${SAMPLE_ROUTE_NAME}`);
+  await page.evaluate(() => clearwayDev.setDatabaseFault('hanging'));
+  await clickButton(page, 'Edit route');
+  await page.getByRole('progressbar', { name: 'Loading the route' }).waitFor();
+  await captureScreen(page, 'route-form-loading');
+
+  await page.evaluate(() => clearwayDev.setDatabaseFault('failing'));
+  await page.getByText("Couldn't read the route").waitFor();
+  await captureScreen(page, 'route-form-read-error');
+});
+
+test('form of a route whose airport has left the database', async ({ page }) => {
+  await startWithSampleRoute(page);
+  await page.evaluate(async () => {
+    await clearwayDev.context.database.write(['airports'], (orm) =>
+      orm.run("DELETE FROM airports WHERE icao = 'LSZH'"),
+    );
+  });
+  await clickButton(page, `Options for ${SAMPLE_ROUTE_NAME}`);
+  await clickButton(page, 'Edit route');
+  await page.getByText(/^No longer in the airport database/).waitFor();
+  await captureScreen(page, 'route-form-missing-airport');
 });
 
 test('map area form', async ({ page }) => {
