@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import type { NotificationTarget } from '@/ports/notifier';
+import deviceState from '@tests/storedFormat/version4.json';
 import { addHoursToNow, NOW } from '@tests/support/factories';
 
 import { createNotifier } from './notifier';
@@ -121,6 +122,13 @@ describe('permission', () => {
     expo.getPermissionsAsync.mockResolvedValue({ status, canAskAgain });
 
     expect(await createNotifier().getPermissionStatus()).toBe(expected);
+  });
+
+  it('stays denied after a refusal that release 1.0.0 stored', async () => {
+    Object.entries(deviceState.keyValueEntries).forEach(([key, value]) => mockStoredValues.set(key, value));
+    expo.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true });
+
+    expect(await createNotifier().getPermissionStatus()).toBe('denied');
   });
 
   it('stays denied after a restart although Android would ask again', async () => {
