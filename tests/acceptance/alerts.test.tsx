@@ -1,5 +1,4 @@
-import { configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { delay } from 'es-toolkit';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { MS_PER_MINUTE } from '@/domain/time/time';
@@ -9,7 +8,13 @@ import { getAlertRules } from '@/storage/alertRepository';
 import { buildAlertRuleDraft, buildClosureRecord, buildHourlyRecords } from '@tests/support/alertFixtures';
 import { addHoursToNow } from '@tests/support/factories';
 import { createLoadedRoute, RUNWAY_RECORD } from '@tests/support/refreshFixtures';
-import { applyExternalChange, pressControl, renderApp } from '@tests/support/renderApp';
+import {
+  applyExternalChange,
+  pressControl,
+  pressSubmitButton,
+  renderApp,
+  setSwitch,
+} from '@tests/support/renderApp';
 import { createTestContext, type TestContext } from '@tests/support/testPorts';
 
 const RULE_SWITCH = { name: 'EGLL alert, 2 h before' };
@@ -28,22 +33,13 @@ async function openAlerts(context: TestContext): Promise<void> {
   await pressControl('Alerts');
 }
 
-/** The form closes asynchronously after its write, which must happen inside `act`. */
-async function submitForm(buttonName: string): Promise<void> {
-  const button = await screen.findByRole('button', { name: buttonName });
-  await applyExternalChange(async () => {
-    fireEvent.press(button);
-    await delay(0);
-  });
-}
-
 /** Keeps the default lead time of 2 h. */
 async function submitHeathrowAlert(): Promise<void> {
   await pressControl('Add alert');
   await pressControl('Choose airport or FIR');
   fireEvent.changeText(await screen.findByPlaceholderText('Search by code, name or city'), 'heathrow');
   await pressControl(/^EGLL, /);
-  await submitForm('Save alert');
+  await pressSubmitButton('Save alert');
 }
 
 it('identifies an upcoming NOTAM by its number', async () => {
@@ -118,7 +114,7 @@ describe('an existing alert', () => {
     const context = await createContextWithRule();
     await openAlerts(context);
 
-    fireEvent(await screen.findByRole('switch', RULE_SWITCH), 'valueChange', false);
+    await setSwitch(RULE_SWITCH.name, false);
 
     expect(await screen.findByText('2 h before · off')).toBeOnTheScreen();
     await waitFor(() => expect(context.notifier.getPending()).toEqual([]));
@@ -130,7 +126,7 @@ describe('an existing alert', () => {
 
     await pressControl(RULE_CARD);
     await pressControl('Decrease lead time');
-    await submitForm('Save alert');
+    await pressSubmitButton('Save alert');
 
     expect(await screen.findByText('1 h before · next today 11:00Z')).toBeOnTheScreen();
     await waitFor(() => expect(context.notifier.getPending()).toMatchObject([{ at: addHoursToNow(2) }]));
@@ -141,7 +137,7 @@ describe('an existing alert', () => {
     await openAlerts(context);
 
     await pressControl(RULE_CARD);
-    await submitForm('Delete alert');
+    await pressSubmitButton('Delete alert');
 
     expect(await screen.findByText('No alerts yet')).toBeOnTheScreen();
     await waitFor(() => expect(context.notifier.getPending()).toEqual([]));
@@ -180,9 +176,7 @@ describe('a notification tap', () => {
     const context = await createContextWithRule([buildClosureRecord(1)]);
     context.notifier.tapNotification(context.notifier.getDelivered()[0]!.target);
 
-    // `renderApp` waits for the Routes screen, which the NOTAM covers immediately.
-    configure({ defaultIncludeHiddenElements: true });
-    await renderApp(context).finally(() => configure({ defaultIncludeHiddenElements: false }));
+    await renderApp(context);
 
     expect(await screen.findByRole('heading', { name: 'A0200/27' })).toBeOnTheScreen();
   });
@@ -239,7 +233,7 @@ it('prefills the form from a NOTAM', async () => {
   await pressControl(/^(?!Bookmark).*Runway 09L\/27R closed/);
 
   await pressControl('Alert for EGLL');
-  await submitForm('Save alert');
+  await pressSubmitButton('Save alert');
 
   expect(await screen.findByText('Alert saved for EGLL, 2 h before')).toBeOnTheScreen();
   expect(await context.database.read(getAlertRules)).toMatchObject([

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildNotamRecord } from '@tests/support/factories';
 import { getListedIds } from '@tests/support/notamScreens';
 import { RUNWAY_RECORD, TAXIWAY_RECORD } from '@tests/support/refreshFixtures';
-import { pressControl, renderApp } from '@tests/support/renderApp';
+import { pressControl, pressSubmitButton, renderApp } from '@tests/support/renderApp';
 import { chooseLocation, fillField, findRouteCard } from '@tests/support/routeActions';
 import { createTestContext, type TestContext } from '@tests/support/testPorts';
 
@@ -59,7 +59,7 @@ describe('Lookup', () => {
   ])('saves %s as a route named "%s"', async (code, expectedName) => {
     await lookUpLocation(code);
 
-    await pressControl('Save as route');
+    await pressSubmitButton('Save as route');
     await screen.findByRole('button', { name: 'Route menu' });
     await pressControl('Back');
 

@@ -1,12 +1,11 @@
 import type { RouteSummary } from '@/domain/briefing/routeSummary';
-import type { FetchState } from '@/domain/location/location';
+import { type FetchState, NEVER_FETCHED } from '@/domain/location/location';
 import { addHoursToNow, buildRoute, NOW } from '@tests/support/factories';
 
 import { getRouteStatus } from './routeStatus';
 
 const CURRENT: FetchState = { fetchedAt: NOW, failure: null };
 const STALE: FetchState = { fetchedAt: addHoursToNow(-3), failure: null };
-const NEVER_LOADED: FetchState = { fetchedAt: null, failure: null };
 const ONLINE = { now: NOW, isOnline: true, progress: null };
 const OFFLINE = { ...ONLINE, isOnline: false };
 
@@ -38,19 +37,19 @@ describe('count', () => {
   });
 
   it.each([
-    ['no location', NEVER_LOADED],
+    ['no location', NEVER_FETCHED],
     ['only an empty location', CURRENT],
   ])('is "Not loaded" when %s has loaded', (_, firState) => {
-    expect(getRouteStatus(buildSummary(NEVER_LOADED, firState), ONLINE)).toMatchObject({
+    expect(getRouteStatus(buildSummary(NEVER_FETCHED, firState), ONLINE)).toMatchObject({
       countLabel: null,
       countCaption: 'Not loaded',
     });
   });
 
   it('is a lower bound while a location is missing', () => {
-    expect(getRouteStatus(buildSummary(NEVER_LOADED, CURRENT, { notamCount: 1084 }), ONLINE).countLabel).toBe(
-      '1,084+',
-    );
+    expect(
+      getRouteStatus(buildSummary(NEVER_FETCHED, CURRENT, { notamCount: 1084 }), ONLINE).countLabel,
+    ).toBe('1,084+');
   });
 });
 
@@ -72,7 +71,7 @@ describe('badges', () => {
     ['Nothing new', CURRENT],
     ['Needs refresh', STALE],
     ['EGLL not updated', { ...CURRENT, failure: 'timeout' }],
-    ['EGLL not loaded', { ...NEVER_LOADED, failure: 'timeout' }],
+    ['EGLL not loaded', { ...NEVER_FETCHED, failure: 'timeout' }],
   ])('say only "%s" for the state %j', (expectedLabel, airportState) => {
     expect(getBadgeLabels(buildSummary(airportState, CURRENT), ONLINE)).toEqual([expectedLabel]);
   });
@@ -90,7 +89,7 @@ describe('badges', () => {
   });
 
   it('still name a missing location while offline', () => {
-    expect(getBadgeLabels(buildSummary(NEVER_LOADED, CURRENT), OFFLINE)).toEqual([
+    expect(getBadgeLabels(buildSummary(NEVER_FETCHED, CURRENT), OFFLINE)).toEqual([
       'Offline',
       'EGLL not loaded',
     ]);

@@ -1,11 +1,9 @@
 import { captureScreen, clickButton, openApp, test } from '@tests/browser/fixtures';
-import { SAMPLE_ROUTE_NAME, startWithSampleRoute } from '@tests/browser/notamActions';
+import { PREVIEW_PARAMETERS, SAMPLE_ROUTE_NAME, startWithSampleRoute } from '@tests/browser/notamActions';
 import { chooseLocation, fillField, openRouteForm } from '@tests/browser/routeActions';
 
-const PARAMETERS = { now: '2027-03-01T09:00:00Z', panel: 'hidden' };
-
 test('flight path form', async ({ page }) => {
-  await openApp(page, { ...PARAMETERS, permission: 'denied' });
+  await openApp(page, { ...PREVIEW_PARAMETERS, permission: 'denied' });
   await openRouteForm(page);
   await captureScreen(page, 'route-form-empty');
 
@@ -32,7 +30,7 @@ test('flight path form', async ({ page }) => {
 });
 
 test('radius and list forms', async ({ page }) => {
-  await openApp(page, PARAMETERS);
+  await openApp(page, PREVIEW_PARAMETERS);
   await openRouteForm(page, 'Airport + radius');
   await chooseLocation(page, 'Airport', 'EDDF');
   await fillField(page, 'Radius', '100');
@@ -77,7 +75,7 @@ test('form of a route whose airport has left the database', async ({ page }) => 
 });
 
 test('map area form', async ({ page }) => {
-  await openApp(page, PARAMETERS);
+  await openApp(page, PREVIEW_PARAMETERS);
   await page.evaluate(() => clearwayDev.addSampleRoutes(['Alpine tour']));
   await clickButton(page, 'Options for Alpine tour');
   await clickButton(page, 'Edit route');
