@@ -11,6 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ScreenFrame, ScrollContent } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useBuyPlan, usePlans, useRestorePurchases } from '@/hooks/billing/usePurchases';
+import { useIsShort } from '@/hooks/useIsShort';
 import type { ScreenProps } from '@/navigation/screenParams';
 
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode {
@@ -18,6 +19,8 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
   const purchase = useBuyPlan();
   const restore = useRestorePurchases();
   const [selectedIndex, setSelectedIndex] = useState(0);
+  // In a short window the benefits come last, so that the plans and Buy are in view.
+  const isShort = useIsShort();
   const plan = plans.data?.[selectedIndex];
 
   return (
@@ -34,7 +37,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
           </View>
         </View>
         <LapseNotice />
-        <BenefitList />
+        {!isShort && <BenefitList />}
         <PlanList
           plans={plans.data}
           hasFailed={plans.isError}
@@ -75,6 +78,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
             <LegalLinks />
           </View>
         </View>
+        {isShort && <BenefitList />}
       </ScrollContent>
     </ScreenFrame>
   );

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -23,9 +24,9 @@ function Link({ label, url }: { label: string; url: string }): ReactNode {
 export function LegalLinks(): ReactNode {
   const { urls } = useServices();
   return (
-    <>
+    <View className="flex-row">
       {urls.terms && <Link label="Terms" url={urls.terms} />}
       {urls.privacy && <Link label="Privacy" url={urls.privacy} />}
-    </>
+    </View>
   );
 }

@@ -1,16 +1,14 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { GradientName } from '@/constants/tokens';
+import { useIsShort } from '@/hooks/useIsShort';
 
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { Entrance } from './Motion';
 import { Text } from './Text';
 import { GradientTile } from './Tile';
-
-/** In a shorter window the regular illustration pushes the action below the bottom edge. */
-const MIN_REGULAR_HEIGHT = 760;
 
 /** The regular bottom padding keeps the action above a toast. */
 const LAYOUTS = {
@@ -28,7 +26,7 @@ export interface EmptyStateProps extends PropsWithChildren {
 
 /** Centres itself in a `ScrollContent`, which lets it scroll on a small screen. */
 export function EmptyState({ icon, gradient, title, message, action, children }: EmptyStateProps): ReactNode {
-  const isShort = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const isShort = useIsShort();
   const { outerRing, innerRing, tileSize, paddingBottom } = isShort ? LAYOUTS.compact : LAYOUTS.regular;
   return (
     <Entrance style={{ flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingBottom }}>
