@@ -13,17 +13,21 @@ interface RouteOptionsSheetProps {
   route: Route;
   isVisible: boolean;
   onClose(): void;
-  /** Undefined for the first route. */
-  onMoveUp: (() => void) | undefined;
-  /** Undefined for the last route. */
-  onMoveDown: (() => void) | undefined;
+  /** Actions on the route's NOTAMs, listed after Refresh. */
+  briefingActions?: SheetAction[];
+  /** Each move is listed only when its callback is given. */
+  onMoveUp?(): void;
+  onMoveDown?(): void;
+  onDeleted?(): void;
 }
 
 /** Includes an alternative to each gesture of the list: pull, drag and swipe. */
 export function RouteOptionsSheet({
   route,
+  briefingActions = [],
   onMoveUp,
   onMoveDown,
+  onDeleted,
   ...sheetProps
 }: RouteOptionsSheetProps): ReactNode {
   const navigation = useNavigation();
@@ -32,8 +36,13 @@ export function RouteOptionsSheet({
   const deleteRoute = useDeleteRoute();
   const isFlightPath = route.geometry.type === 'flightpath';
 
+  async function requestDeletion(): Promise<void> {
+    if (await deleteRoute(route)) onDeleted?.();
+  }
+
   const actions = compact<SheetAction | false | undefined>([
     { title: 'Refresh', icon: 'refresh', onPress: () => void refreshRoutes({ routeIds: [route.id] }) },
+    ...briefingActions,
     {
       title: 'Edit route',
       icon: 'create-outline',
@@ -50,7 +59,7 @@ export function RouteOptionsSheet({
       title: 'Delete route',
       icon: 'trash-outline',
       isDestructive: true,
-      onPress: () => void deleteRoute(route),
+      onPress: () => void requestDeletion(),
     },
   ]);
   return <ActionSheet {...sheetProps} title={route.name} subtitle={describeRoute(route)} actions={actions} />;
