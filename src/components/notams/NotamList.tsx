@@ -12,7 +12,7 @@ import { RefreshControl, View } from 'react-native';
 import { BriefingStatus } from '@/components/briefing/BriefingStatus';
 import { SourceNote } from '@/components/briefing/SourceNote';
 import { useListPadding } from '@/components/ui/Screen';
-import { useTheme } from '@/contexts/theme';
+import { useRefreshControlProps } from '@/components/ui/useRefreshControlProps';
 import type { ListRow } from '@/domain/list/listRows';
 import { buildLocationIndex } from '@/domain/list/locationIndex';
 import { type ListSource, useListRows } from '@/hooks/notams/useListRows';
@@ -34,7 +34,7 @@ interface NotamListProps extends PropsWithChildren<ListSource> {
 
 /** The NOTAMs of a briefing. `children` are controls that scroll with the list, below the layout switch. */
 export function NotamList({ selection, onRefresh, children, ...source }: NotamListProps): ReactNode {
-  const { colors } = useTheme();
+  const refreshControlProps = useRefreshControlProps();
   const { refreshLocations } = useRefresh();
   const padding = useListPadding({ hasFloatingBar: true });
   const isCompact = useSetting('listLayout') === 'compact';
@@ -87,16 +87,7 @@ export function NotamList({ selection, onRefresh, children, ...source }: NotamLi
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={padding}
-      refreshControl={
-        // BriefingStatus shows the progress.
-        <RefreshControl
-          refreshing={false}
-          onRefresh={onRefresh}
-          tintColor={colors.accent}
-          colors={[colors.accent]}
-          progressBackgroundColor={colors.solid}
-        />
-      }
+      refreshControl={<RefreshControl {...refreshControlProps} onRefresh={onRefresh} />}
       ListHeaderComponent={
         <View className="gap-2.5 pb-1">
           <BriefingStatus locations={source.briefing.locations} onRetry={onRefresh} />

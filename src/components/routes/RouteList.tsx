@@ -8,7 +8,7 @@ import { BriefingStatus } from '@/components/briefing/BriefingStatus';
 import { SourceNote } from '@/components/briefing/SourceNote';
 import { playHaptic } from '@/components/ui/haptics';
 import { useListPadding } from '@/components/ui/Screen';
-import { useTheme } from '@/contexts/theme';
+import { useRefreshControlProps } from '@/components/ui/useRefreshControlProps';
 import type { RouteSummary } from '@/domain/briefing/routeSummary';
 import { useRefresh } from '@/hooks/refresh/useRefresh';
 import { useRouteOrder } from '@/hooks/routes/useRouteOrder';
@@ -38,7 +38,7 @@ function OverallStatus({ summaries }: { summaries: RouteSummary[] }): ReactNode 
 }
 
 export function RouteList({ summaries }: { summaries: RouteSummary[] }): ReactNode {
-  const { colors } = useTheme();
+  const refreshControlProps = useRefreshControlProps();
   const now = useNow();
   const listPadding = useListPadding();
   const { refreshRoutes } = useRefresh();
@@ -87,14 +87,10 @@ export function RouteList({ summaries }: { summaries: RouteSummary[] }): ReactNo
         ListHeaderComponent={<OverallStatus summaries={summaries} />}
         ListFooterComponent={SourceNote}
         refreshControl={
-          // The progress row above the list shows the refresh, which can take a minute.
           <RefreshControl
-            refreshing={false}
+            {...refreshControlProps}
             enabled={!isDragging}
             onRefresh={() => void refreshRoutes()}
-            tintColor={colors.accent}
-            colors={[colors.accent]}
-            progressBackgroundColor={colors.solid}
           />
         }
       />

@@ -1,5 +1,7 @@
 import { diffArrays } from 'diff';
 
+import { splitWords } from '@/domain/text/splitWords';
+
 export interface DiffSegment {
   kind: 'unchanged' | 'added' | 'removed';
   text: string;
@@ -8,10 +10,6 @@ export interface DiffSegment {
 /** The diff takes time quadratic in the edit count, so longer edits are reported as one replacement. */
 const MAX_EDIT_LENGTH = 300;
 const CONTEXT_WORD_COUNT = 12;
-
-function splitWords(text: string): string[] {
-  return text.split(/\s+/).filter(Boolean);
-}
 
 function abridgeWords(words: string[]): string[] {
   if (words.length <= 3 * CONTEXT_WORD_COUNT) return words;

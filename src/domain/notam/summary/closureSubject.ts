@@ -1,6 +1,6 @@
 import { findAllMatches } from '@/domain/notam/findAllMatches';
 import { createPhrasePattern } from '@/domain/notam/words/phrases';
-import { splitWords } from '@/domain/notam/words/splitWords';
+import { splitWords } from '@/domain/text/splitWords';
 
 import { EXTENT } from './qualifiers';
 import { findRunways, RUNWAY_LIST } from './runways';

@@ -1,6 +1,6 @@
 import { convertPhrase } from '@/domain/notam/plainLanguage';
 import { createPhrasePattern } from '@/domain/notam/words/phrases';
-import { splitWords } from '@/domain/notam/words/splitWords';
+import { splitWords } from '@/domain/text/splitWords';
 
 import { getFirstSentence } from './notice';
 

@@ -1,6 +1,6 @@
 import type { NotamCategory, Severity } from '@/domain/notam/notam';
 import { createPhrasePattern } from '@/domain/notam/words/phrases';
-import { splitWords } from '@/domain/notam/words/splitWords';
+import { splitWords } from '@/domain/text/splitWords';
 
 import type { Notice } from './notice';
 import { findState } from './states';

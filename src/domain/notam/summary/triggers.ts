@@ -1,7 +1,7 @@
 import { dropWhile } from 'es-toolkit';
 
 import { createPhraseFinder, createPhrasePattern } from '@/domain/notam/words/phrases';
-import { splitWords } from '@/domain/notam/words/splitWords';
+import { splitWords } from '@/domain/text/splitWords';
 
 import { createExcerpt } from './fallbacks';
 import type { Headline, Notice } from './notice';

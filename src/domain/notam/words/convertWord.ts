@@ -1,8 +1,9 @@
 import { capitalize } from 'es-toolkit';
 
+import { splitWords } from '@/domain/text/splitWords';
+
 import contractionTable from './contractions.json';
 import { isEnglishWord } from './isEnglishWord';
-import { splitWords } from './splitWords';
 
 const CONTRACTIONS = new Map(Object.entries(contractionTable));
 

@@ -1,4 +1,4 @@
-import { splitWords } from './splitWords';
+import { splitWords } from '@/domain/text/splitWords';
 
 const STEM_LIST = `
   abeam able about above absence accept access accommodate accord accordance accordingly account accuracy

@@ -1,4 +1,4 @@
-import { splitWords } from './splitWords';
+import { splitWords } from '@/domain/text/splitWords';
 
 /** The text on both sides of a word. */
 export interface WordContext {

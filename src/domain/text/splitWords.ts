@@ -1,0 +1,5 @@
+const WHITESPACE = /\s+/;
+
+export function splitWords(text: string): string[] {
+  return text.split(WHITESPACE).filter(Boolean);
+}
