@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 
-/** Runs `effect` on mount and each time the app returns to the foreground. */
-export function useForegroundEffect(effect: () => void): void {
+/** Runs `effect` on mount, each time the app returns to the foreground, and when `changeKey` changes. */
+export function useForegroundEffect(effect: () => void, changeKey?: string): void {
   const runEffect = useEffectEvent(effect);
   useEffect(() => {
     runEffect();
@@ -10,5 +10,5 @@ export function useForegroundEffect(effect: () => void): void {
       if (state === 'active') runEffect();
     });
     return () => subscription.remove();
-  }, []);
+  }, [changeKey]);
 }

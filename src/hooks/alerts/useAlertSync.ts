@@ -1,5 +1,3 @@
-import { useEffect } from 'react';
-
 import { useHasAccess } from '@/hooks/billing/useEntitlement';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { useServiceMutation } from '@/hooks/useServiceMutation';
@@ -18,6 +16,5 @@ export function useAlertSync(): void {
   const startAlertSync = useStartAlertSync();
   const hasAccess = useHasAccess();
   const { status } = useNotificationPermission();
-  useForegroundEffect(startAlertSync);
-  useEffect(() => startAlertSync(), [startAlertSync, hasAccess, status]);
+  useForegroundEffect(startAlertSync, `${hasAccess} ${status}`);
 }
