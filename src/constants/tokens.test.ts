@@ -17,7 +17,7 @@ const SURFACE_STACKS = (['background', 'violetGlow', 'blueGlow', 'solid'] as con
 );
 
 /** `color` is `#rrggbb` or `rgba(r, g, b, a)`. */
-function paintOver(backdrop: Rgb, color: string): Rgb {
+function compositeColor(backdrop: Rgb, color: string): Rgb {
   const [red, green, blue, alpha = 1] = color.startsWith('#')
     ? color.match(/\w\w/g)!.map((hex) => parseInt(hex, 16))
     : color.match(/[\d.]+/g)!.map(Number);
@@ -27,7 +27,7 @@ function paintOver(backdrop: Rgb, color: string): Rgb {
 /** The relative luminance of WCAG 2. */
 function getLuminance(layers: string[]): number {
   const [red, green, blue] = layers
-    .reduce(paintOver, [0, 0, 0])
+    .reduce(compositeColor, [0, 0, 0])
     .map((channel) => channel / 255)
     .map((value) => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4));
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
